@@ -1,0 +1,31 @@
+import { account } from './account';
+import { backup } from './backup';
+import { clients } from './clients';
+import { common } from './common';
+import { documents } from './documents';
+import { entries } from './entries';
+import { invoiceEditor } from './invoice-editor';
+import { invoices } from './invoices';
+import { pro } from './pro';
+import { profile } from './profile';
+import { settings } from './settings';
+import { sync } from './sync';
+import { validation } from './validation';
+import { vatOverview } from './vat-overview';
+
+export const nl = {
+  account,
+  backup,
+  clients,
+  common,
+  documents,
+  entries,
+  invoiceEditor,
+  invoices,
+  pro,
+  profile,
+  settings,
+  sync,
+  validation,
+  vatOverview,
+} as const;
