@@ -1,0 +1,48 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const NODE_TESTS = '<rootDir>/__tests__/{api,db,domain,services,templates}/**/*.test.ts';
+const ACCEPTANCE_TESTS = '<rootDir>/__tests__/acceptance/**/*.test.{ts,tsx}';
+
+const sharedConfig = {
+  roots: ['<rootDir>/__tests__'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+function createAppProject(displayName, preset, testMatch) {
+  const { watchPlugins, ...projectPreset } = preset;
+  return {
+    ...projectPreset,
+    ...sharedConfig,
+    displayName,
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/__tests__/support/empty-module.ts',
+      ...preset.moduleNameMapper,
+      ...sharedConfig.moduleNameMapper,
+    },
+    setupFilesAfterEnv: [
+      '<rootDir>/__tests__/support/setup-console.ts',
+      '<rootDir>/__tests__/support/setup-app.ts',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [NODE_TESTS],
+      setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup-console.ts'],
+    },
+    createAppProject('ios', iosPreset, [
+      '<rootDir>/__tests__/**/*.test.{ts,tsx}',
+      `!${NODE_TESTS}`,
+    ]),
+    createAppProject('android', androidPreset, [ACCEPTANCE_TESTS]),
+  ],
+};

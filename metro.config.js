@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.sourceExts.push('sql');
+
+module.exports = withNativeWind(config, {
+  input: path.join(__dirname, 'global.css'),
+  inlineRem: 16,
+});
