@@ -1,1 +1,47 @@
-export const common = {} as const;
+export const common = {
+  save: 'Opslaan',
+  cancel: 'Annuleren',
+  close: 'Sluiten',
+  back: 'Terug',
+  done: 'Klaar',
+  ok: 'Oké',
+  edit: 'Bewerken',
+  delete: 'Verwijderen',
+  retry: 'Opnieuw proberen',
+  undo: 'Ongedaan maken',
+  search: 'Zoeken',
+  loading: 'Bezig met laden',
+  optional: 'Optioneel',
+  choose: 'Kies',
+  noResults: 'Niets gevonden. Probeer een andere zoekterm.',
+  invalidValue: 'Controleer wat je hier hebt ingevuld.',
+  saveFailed: 'Opslaan is niet gelukt. Probeer het opnieuw.',
+  actionFailed: 'Dat is niet gelukt. Probeer het opnieuw.',
+  tabs: { index: 'Uren', invoices: 'Facturen', clients: 'Klanten', more: 'Meer' },
+  address: {
+    street: 'Straat en huisnummer',
+    postcode: 'Postcode',
+    city: 'Plaats',
+    country: 'Land',
+  },
+  unsavedChanges: {
+    title: 'Wijzigingen weggooien?',
+    message: 'Wat je hebt ingevuld is nog niet opgeslagen.',
+    discard: 'Weggooien',
+    keepEditing: 'Verder bewerken',
+  },
+  notFound: {
+    title: 'Niet gevonden',
+    message: 'Dit bestaat niet meer. Misschien is het verwijderd, hier of op een ander apparaat.',
+    routeMessage: 'Deze link leidt nergens naartoe.',
+  },
+  error: {
+    title: 'Er ging iets mis',
+    message: 'Dit scherm kon niet worden geladen. Wat je hebt opgeslagen, staat er nog.',
+  },
+  migrationFailed: {
+    title: 'Notuur kan niet starten',
+    message:
+      'Je gegevens konden niet worden bijgewerkt. Er is niets verwijderd. Controleer of je apparaat genoeg vrije ruimte heeft en probeer het opnieuw.',
+  },
+} as const;
