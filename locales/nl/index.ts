@@ -10,6 +10,7 @@ import { pro } from './pro';
 import { profile } from './profile';
 import { settings } from './settings';
 import { sync } from './sync';
+import { units } from './units';
 import { validation } from './validation';
 import { vatOverview } from './vat-overview';
 
@@ -26,6 +27,7 @@ export const nl = {
   profile,
   settings,
   sync,
+  units,
   validation,
   vatOverview,
 } as const;

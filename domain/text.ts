@@ -1,0 +1,30 @@
+const LINE_END_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
+/**
+ * Control characters other than tab and newline, the byte order mark, and what XML forbids. With
+ * the `u` flag, the surrogate range matches only unpaired surrogates.
+ */
+const ILLEGAL_CHARACTER_PATTERN =
+  /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF\uFEFF\uFFFE\uFFFF]/gu;
+
+/** Makes typed or pasted text storable in SQLite, PostgreSQL and XML without further change. */
+export function sanitizeText(text: string): string {
+  return text.replace(LINE_END_PATTERN, '\n').replace(ILLEGAL_CHARACTER_PATTERN, '').trim();
+}
+
+/** Like `sanitizeText`, and collapses each run of white space into one space. */
+export function sanitizeLine(text: string): string {
+  return sanitizeText(text).replace(/\s+/g, ' ');
+}
+
+function isLetterOrDigit(character: string): boolean {
+  return character.toLowerCase() !== character.toUpperCase() || /\d/.test(character);
+}
+
+/** The initials of the first two words of `name`, or its first character if it has no letters. */
+export function getInitials(name: string): string {
+  const line = sanitizeLine(name).normalize('NFC');
+  const initials = line.split(' ').flatMap((word) => Array.from(word).find(isLetterOrDigit) ?? []);
+  const characters = initials.length > 0 ? initials.slice(0, 2) : Array.from(line).slice(0, 1);
+  return characters.join('').toUpperCase();
+}

@@ -1,0 +1,19 @@
+import { formatEuro } from '@/domain/money';
+import { formatQuantity } from '@/domain/quantity';
+import type { Unit } from '@/types/records';
+
+import { t } from './i18n';
+
+/** `6,00 uur`, `64 km`, `0,5 dag`, `1 dag` or `2 dagen`. */
+export function formatQuantityWithUnit(hundredths: number, unit: Unit): string {
+  const isSingular = hundredths !== 0 && Math.abs(hundredths) <= 100;
+  return t('units.quantityWithUnit', {
+    quantity: formatQuantity(hundredths, unit),
+    unit: isSingular ? t(`units.singular.${unit}`) : t(`units.plural.${unit}`),
+  });
+}
+
+/** `€ 52,50 per uur` */
+export function formatUnitPrice(cents: number, unit: Unit): string {
+  return t('units.unitPrice', { price: formatEuro(cents), unit: t(`units.singular.${unit}`) });
+}
