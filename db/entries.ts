@@ -1,0 +1,64 @@
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/types/database';
+import type { BillableEntry, EntryStatus } from '@/types/entry';
+import type { TimeEntry } from '@/types/records';
+
+import { refreshEntryStatuses } from './entry-links';
+import { inIdList } from './id-list';
+import { entries, templates } from './schema';
+import { upsertRows } from './upsert';
+
+const { status: statusColumn, ...entryColumns } = getTableColumns(entries);
+
+/** The columns of a `TimeEntry`, without the derived status. */
+export { entryColumns };
+
+export function storeEntries(database: Database, records: TimeEntry[]): void {
+  upsertRows(database, entries, records);
+  refreshEntryStatuses(
+    database,
+    records.map((entry) => entry.id),
+  );
+}
+
+export function getEntryStatus(database: Database, id: string): EntryStatus | undefined {
+  return database.select({ status: statusColumn }).from(entries).where(eq(entries.id, id)).get()
+    ?.status;
+}
+
+function selectBillableEntries(database: Database, condition: SQL | undefined): BillableEntry[] {
+  return database
+    .select({ ...entryColumns, templateName: sql<string>`coalesce(${templates.name}, '')` })
+    .from(entries)
+    .leftJoin(templates, eq(templates.id, entries.templateId))
+    .where(condition)
+    .all()
+    .sort(compareChronologically);
+}
+
+// Sorted here, because an ORDER BY makes SQLite prefer the index over all of a client's entries.
+function compareChronologically(left: TimeEntry, right: TimeEntry): number {
+  const getKey = (entry: TimeEntry): string => `${entry.date} ${entry.start ?? '~'} ${entry.id}`;
+  return getKey(left) < getKey(right) ? -1 : 1;
+}
+
+/** Returns the client's entries that are in no concept and on no invoice, oldest first. */
+export function listOpenEntries(database: Database, clientId: string): BillableEntry[] {
+  return selectBillableEntries(
+    database,
+    and(eq(entries.deleted, false), eq(statusColumn, 'open'), eq(entries.clientId, clientId)),
+  );
+}
+
+/** Returns those of `ids` that can still be billed to the client, oldest first. */
+export function listUnbilledEntries(
+  database: Database,
+  clientId: string,
+  ids: string[],
+): BillableEntry[] {
+  return selectBillableEntries(
+    database,
+    and(inIdList(entries.id, ids), sql`${statusColumn} != 'invoiced'`),
+  ).filter((entry) => !entry.deleted && entry.clientId === clientId);
+}

@@ -1,0 +1,50 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database } from '@/types/database';
+
+import { inIdList } from './id-list';
+import { entries, entryLinks } from './schema';
+
+export type EntryLink = typeof entryLinks.$inferSelect;
+
+export function listEntryLinks(database: Database, entryId: string): EntryLink[] {
+  return database.select().from(entryLinks).where(eq(entryLinks.entryId, entryId)).all();
+}
+
+export function refreshEntryStatuses(database: Database, entryIds: string[]): void {
+  const hasLink = (documentType: EntryLink['documentType']) => sql`exists (
+    select 1 from ${entryLinks}
+    where ${entryLinks.entryId} = ${entries.id} and ${entryLinks.documentType} = ${documentType})`;
+
+  database
+    .update(entries)
+    .set({
+      status: sql`case
+        when ${hasLink('invoice')} then 'invoiced'
+        when ${entries.clientId} is null then 'nonBillable'
+        when ${hasLink('concept')} then 'concept'
+        else 'open' end`,
+    })
+    .where(inIdList(entries.id, entryIds))
+    .run();
+}
+
+/** Makes `entryIds` the entries that the document refers to, and updates their statuses. */
+export function replaceEntryLinks(
+  database: Database,
+  { documentId, documentType }: Omit<EntryLink, 'entryId'>,
+  entryIds: string[],
+): void {
+  const previousLinks = database
+    .delete(entryLinks)
+    .where(eq(entryLinks.documentId, documentId))
+    .returning({ entryId: entryLinks.entryId })
+    .all();
+  database
+    .insert(entryLinks)
+    .select(
+      sql`select distinct value, ${documentId}, ${documentType} from json_each(${JSON.stringify(entryIds)})`,
+    )
+    .run();
+  refreshEntryStatuses(database, [...entryIds, ...previousLinks.map((link) => link.entryId)]);
+}

@@ -1,0 +1,4 @@
+export * from './business';
+export * from './device';
+export * from './entries';
+export * from './invoices';
