@@ -1,0 +1,48 @@
+import { getClient } from '@/db/clients';
+import { getLastSequence } from '@/db/counters';
+import { listUnbilledEntries } from '@/db/entries';
+import { isNumberTaken } from '@/db/invoices';
+import { getProfile } from '@/db/profile';
+import { getYear } from '@/domain/dates';
+import { EMPTY_PROFILE } from '@/domain/empty-profile';
+import { buildInvoiceContent } from '@/domain/invoice/content';
+import { findInvoiceProblems, type InvoiceProblem } from '@/domain/invoice/problems';
+import { getActiveLogoHash } from '@/services/pro/pro-status';
+import type { Database } from '@/types/database';
+import type { InvoiceContent, InvoiceDraft } from '@/types/invoice';
+
+export interface PreparedInvoice {
+  content: InvoiceContent;
+  problems: InvoiceProblem[];
+  /** How many of the draft's entries were billed, deleted or moved to another client meanwhile. */
+  droppedEntryCount: number;
+}
+
+/** Returns the invoice that `draft` would become now, or `undefined` if its client is unknown. */
+export function prepareInvoice(
+  database: Database,
+  draft: InvoiceDraft,
+  now: Date,
+): PreparedInvoice | undefined {
+  const client = getClient(database, draft.clientId);
+  if (!client) return undefined;
+
+  const entryIds = draft.entries.map((entry) => entry.entryId);
+  const entries = listUnbilledEntries(database, client.id, entryIds);
+  const content = buildInvoiceContent({
+    draft,
+    profile: getProfile(database) ?? EMPTY_PROFILE,
+    client,
+    entries,
+    lastSequence: getLastSequence(database, getYear(draft.invoiceDate)),
+    logoHash: getActiveLogoHash(database, now),
+  });
+
+  return {
+    content,
+    problems: findInvoiceProblems(content, {
+      isNumberTaken: isNumberTaken(database, content.year, content.sequence),
+    }),
+    droppedEntryCount: entryIds.length - entries.length,
+  };
+}
