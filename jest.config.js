@@ -7,6 +7,10 @@ const ACCEPTANCE_TESTS = '<rootDir>/__tests__/acceptance/**/*.test.{ts,tsx}';
 const sharedConfig = {
   roots: ['<rootDir>/__tests__'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // qr ships only as an ES module, so Babel must transform it like the React Native packages.
+  transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(qr/|'),
+  ),
 };
 
 function createAppProject(displayName, preset, testMatch) {
