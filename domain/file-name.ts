@@ -11,7 +11,7 @@ const DIRECTION_MARK_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d) ?(\.|$)/i;
 const EXTENSION_PATTERN = /\.[a-z\d]{2,8}$/;
 
-function truncateToBytes(text: string, maxByteCount: number): string {
+export function truncateToBytes(text: string, maxByteCount: number): string {
   const encoder = new TextEncoder();
   let result = '';
   let byteCount = 0;

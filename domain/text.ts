@@ -7,9 +7,13 @@ const LINE_END_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const ILLEGAL_CHARACTER_PATTERN =
   /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF\uFEFF\uFFFE\uFFFF]/gu;
 
+export function removeIllegalCharacters(text: string): string {
+  return text.replace(ILLEGAL_CHARACTER_PATTERN, '');
+}
+
 /** Makes typed or pasted text storable in SQLite, PostgreSQL and XML without further change. */
 export function sanitizeText(text: string): string {
-  return text.replace(LINE_END_PATTERN, '\n').replace(ILLEGAL_CHARACTER_PATTERN, '').trim();
+  return removeIllegalCharacters(text.replace(LINE_END_PATTERN, '\n')).trim();
 }
 
 /** Like `sanitizeText`, and collapses each run of white space into one space. */
