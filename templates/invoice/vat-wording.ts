@@ -2,7 +2,7 @@ import { t } from '@/locales/i18n';
 import type { InvoiceContent } from '@/types/invoice';
 import type { VatRate } from '@/types/records';
 
-function hasTaxedLine({ vatGroups }: InvoiceContent): boolean {
+export function hasTaxedLine({ vatGroups }: InvoiceContent): boolean {
   return vatGroups.some((group) => group.vatRate > 0);
 }
 

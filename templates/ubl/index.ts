@@ -1,0 +1,2 @@
+export { renderInvoiceUbl } from './invoice-ubl';
+export { findMissingUblFields, getUblFieldLabel, type UblField } from './missing-fields';
