@@ -9,6 +9,7 @@ from django.http import HttpRequest, JsonResponse
 from drf_standardized_errors.handler import ExceptionHandler
 from kombu.exceptions import OperationalError as BrokerError
 from rest_framework import exceptions
+from rest_framework.response import Response
 
 logger = logging.getLogger(__name__)
 
@@ -43,6 +44,11 @@ class ApiExceptionHandler(ExceptionHandler):
             logger.error("Backing service failed: %s", type(exc))
             return ServiceUnavailable()
         return super().convert_known_exceptions(exc)
+
+    def report_exception(self, exc: exceptions.APIException, response: Response) -> None:
+        # A 503 is a handled outage, logged where it is detected, and not an unhandled exception.
+        if exc.status_code != ServiceUnavailable.status_code:
+            super().report_exception(exc, response)
 
 
 def build_error_body(error: exceptions.APIException) -> dict[str, Any]:

@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from celery.schedules import crontab
 
 env = environ.Env()
 
@@ -60,6 +61,21 @@ SIGN_IN_MAILS_PER_IP_PER_HOUR = env.int("SIGN_IN_MAILS_PER_IP_PER_HOUR", default
 SESSION_LIFETIME = timedelta(days=90)
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": SESSION_LIFETIME}
 
+BILLING_APP_ID = "nl.notuur.app"
+BILLING_PRODUCT_ID = "nl.notuur.app.pro"
+# Never read from the environment, so that production cannot select another verifier.
+BILLING_VERIFIERS = {
+    "apple": "billing.stores.apple.AppleVerifier",
+    "google": "billing.stores.google.GoogleVerifier",
+}
+# Without its settings, a store's purchases get 503. See docs/billing.md.
+APPLE_APP_ID: int = env.int("APPLE_APP_ID", default=0)
+APPLE_ISSUER_ID: str = env.str("APPLE_ISSUER_ID", default="")
+APPLE_KEY_ID: str = env.str("APPLE_KEY_ID", default="")
+APPLE_PRIVATE_KEY_FILE: str = env.str("APPLE_PRIVATE_KEY_FILE", default="")
+APPLE_ROOT_CERTIFICATES: list[str] = env.list("APPLE_ROOT_CERTIFICATES", default=[])
+GOOGLE_SERVICE_ACCOUNT_FILE: str = env.str("GOOGLE_SERVICE_ACCOUNT_FILE", default="")
+
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceSessionAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
@@ -90,6 +106,11 @@ SPECTACULAR_SETTINGS = {
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "recheck-purchases": {
+        "task": "billing.tasks.recheck_all_purchases",
+        # A time of day: an interval would start anew whenever beat loses its state file.
+        "schedule": crontab(hour=3, minute=0),
+    },
     "delete-expired-rows": {
         "task": "accounts.tasks.delete_expired_rows",
         "schedule": timedelta(minutes=10),

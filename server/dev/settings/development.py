@@ -23,6 +23,11 @@ MEDIA_ROOT = BASE_DIR / "dev" / "media"
 EMAIL_BACKEND = "dev.mail.SubjectConsoleBackend"
 DEFAULT_FROM_EMAIL = "Notuur <inloggen@notuur.example>"
 
+BILLING_VERIFIERS = {
+    "apple": "dev.fake_verifier.FakeVerifier",
+    "google": "dev.fake_verifier.FakeVerifier",
+}
+
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
