@@ -13,7 +13,7 @@ export type EuroError = 'empty' | DecimalError;
 /** The currency before the number, after it, or between the minus sign and the number. */
 const CURRENCY_PATTERN = /^(-?) ?(?:€|euro?)|(?:€|euro?)$/;
 /** The Dutch notation for whole euros: `80,-`. */
-const WHOLE_EUROS_PATTERN = /(\d)[.,](?:--?|=)$/;
+const WHOLE_EUROS_PATTERN = /^([\d. ]+)[.,](?:--?|=)$/;
 
 /**
  * Divides integers exactly, rounding a half away from zero. `divisor` must be positive.

@@ -1,19 +1,29 @@
 const LINE_END_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 
-/**
- * Control characters other than tab and newline, the byte order mark, and what XML forbids. With
- * the `u` flag, the surrogate range matches only unpaired surrogates.
- */
-const ILLEGAL_CHARACTER_PATTERN =
-  /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF\uFEFF\uFFFE\uFFFF]/gu;
+/** Control characters other than tab and newline, the byte order mark, and what XML forbids. */
+const ILLEGAL_CHARACTER_PATTERN = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uFEFF\uFFFE\uFFFF]/g;
 
-export function removeIllegalCharacters(text: string): string {
-  return text.replace(ILLEGAL_CHARACTER_PATTERN, '');
+/**
+ * Captures a surrogate pair, or matches an unpaired surrogate. The `u` flag would be shorter, but
+ * Babel compiles it into a pattern that also consumes the preceding character.
+ */
+const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+
+function dropUnpairedSurrogates(text: string): string {
+  return text.replace(SURROGATE_PATTERN, '$1');
+}
+
+/** PostgreSQL stores neither NUL nor an unpaired surrogate. */
+export function isStorableText(text: string): boolean {
+  return !text.includes('\0') && dropUnpairedSurrogates(text) === text;
 }
 
 /** Makes typed or pasted text storable in SQLite, PostgreSQL and XML without further change. */
 export function sanitizeText(text: string): string {
-  return removeIllegalCharacters(text.replace(LINE_END_PATTERN, '\n')).trim();
+  return dropUnpairedSurrogates(text)
+    .replace(LINE_END_PATTERN, '\n')
+    .replace(ILLEGAL_CHARACTER_PATTERN, '')
+    .trim();
 }
 
 /** Like `sanitizeText`, and collapses each run of white space into one space. */

@@ -5,7 +5,7 @@ import { MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
 import { createField, type Refuse } from './fields';
 
 /** A mail app copies an address as `Name <address>`, and a web page as `mailto:address`. */
-const PASTED_WRAPPER_PATTERN = /^mailto:|^[^<>]*<|>$/g;
+const PASTED_WRAPPER_PATTERN = /^mailto:|^[^<>@]*<|>$/g;
 
 const addressSchema = z.email();
 

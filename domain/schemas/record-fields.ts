@@ -2,14 +2,12 @@
 import { z } from 'zod';
 
 import { MAX_PRICE_CENTS, MAX_QUANTITY_HUNDREDTHS, MAX_SEQUENCE } from '@/domain/limits';
+import { isStorableText } from '@/domain/text';
 import { CLOCK_TIME_PATTERN } from '@/domain/time-range';
 import { LINE_GROUPINGS, UNITS, VAT_RATES, VAT_STATUSES } from '@/types/records';
 
-/** NUL and unpaired surrogates, which the server cannot store. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\u0000\uD800-\uDFFF]/u;
-
 export const id = z.guid();
-export const text = z.string().refine((value) => !UNSTORABLE_CHARACTER_PATTERN.test(value));
+export const text = z.string().refine(isStorableText);
 export const date = z.iso.date();
 /** Timestamps are compared as text, so they need one precision. */
 export const timestamp = z.iso.datetime({ precision: 3 });
