@@ -1,7 +1,7 @@
 const iosPreset = require('jest-expo/ios/jest-preset');
 const androidPreset = require('jest-expo/android/jest-preset');
 
-const NODE_TESTS = '<rootDir>/__tests__/{api,db,domain,services,templates}/**/*.test.ts';
+const NODE_DIRECTORIES = ['api', 'db', 'domain', 'services', 'templates'];
 const ACCEPTANCE_TESTS = '<rootDir>/__tests__/acceptance/**/*.test.{ts,tsx}';
 
 const sharedConfig = {
@@ -28,6 +28,7 @@ function createAppProject(displayName, preset, testMatch) {
     },
     setupFilesAfterEnv: [
       '<rootDir>/__tests__/support/setup-console.ts',
+      '<rootDir>/__tests__/support/setup-stores.ts',
       '<rootDir>/__tests__/support/setup-app.ts',
     ],
   };
@@ -40,12 +41,12 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: [NODE_TESTS],
+      testMatch: [`<rootDir>/__tests__/{${NODE_DIRECTORIES.join()}}/**/*.test.ts`],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup-console.ts'],
     },
     createAppProject('ios', iosPreset, [
       '<rootDir>/__tests__/**/*.test.{ts,tsx}',
-      `!${NODE_TESTS}`,
+      `!**/__tests__/{${NODE_DIRECTORIES.join()}}/**/*.test.ts`,
     ]),
     createAppProject('android', androidPreset, [ACCEPTANCE_TESTS]),
   ],
