@@ -33,6 +33,7 @@ export const common = {
   notFound: {
     title: 'Niet gevonden',
     message: 'Dit bestaat niet meer. Misschien is het verwijderd, hier of op een ander apparaat.',
+    action: 'Ga terug',
     routeMessage: 'Deze link leidt nergens naartoe.',
   },
   error: {

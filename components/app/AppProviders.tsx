@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { DialogProvider } from '@/components/ui/DialogProvider';
+import { PortalHost } from '@/components/ui/PortalHost';
+import { ToastProvider } from '@/components/ui/ToastProvider';
+import { useSetting } from '@/hooks/use-setting';
+
+import { AppFrame } from './AppFrame';
+
+interface AppProvidersProps {
+  children: ReactNode;
+}
+
+/** Requires a DependenciesProvider ancestor with a migrated database. */
+export function AppProviders({ children }: AppProvidersProps): ReactNode {
+  const [themePreference] = useSetting('theme');
+
+  return (
+    <AppFrame themePreference={themePreference}>
+      <KeyboardProvider>
+        <ToastProvider>
+          <DialogProvider>
+            <PortalHost>{children}</PortalHost>
+          </DialogProvider>
+        </ToastProvider>
+      </KeyboardProvider>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { BarChart as ChartKitBarChart } from 'react-native-chart-kit/v2';
+
+import { useTheme } from '@/context/ThemeProvider';
+import { FONT_FAMILIES } from '@/theme/typography';
+
+interface BarChartProps {
+  /** Labels must be unique. */
+  bars: { label: string; value: number }[];
+  /** States the values in words, because a screen reader cannot read the bars. */
+  accessibilityLabel: string;
+  height?: number;
+  /** Shortens a label for the axis, where it need not be unique. */
+  formatLabel?: (label: string) => string;
+}
+
+export function BarChart({
+  bars,
+  accessibilityLabel,
+  height = 168,
+  formatLabel = String,
+}: BarChartProps): ReactNode {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={{ height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <View aria-hidden className="absolute">
+          <ChartKitBarChart
+            data={bars}
+            xKey="label"
+            yKey="value"
+            width={width}
+            height={height}
+            barRadius={bars.length > 6 ? 4 : 8}
+            barWidthRatio={0.78}
+            labelStrategy="show"
+            formatXLabel={(label) => formatLabel(String(label))}
+            showYAxisLabels={false}
+            showHorizontalGridLines={false}
+            legend={false}
+            theme={{
+              background: 'transparent',
+              plotBackground: 'transparent',
+              axis: colors.divider,
+              grid: colors.divider,
+              text: colors.textSecondary,
+              mutedText: colors.textSecondary,
+              series: [colors.primary],
+              typography: { fontFamily: FONT_FAMILIES['inter-regular'], axisLabelSize: 12 },
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

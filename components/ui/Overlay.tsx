@@ -1,0 +1,84 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/use-back-button';
+import { useSpringValue } from '@/hooks/use-spring-value';
+import { GUTTER } from '@/theme/layout';
+
+import { Portal } from './Portal';
+
+interface OverlayProps {
+  position: 'bottom' | 'center';
+  maxWidth?: number;
+  accessibilityLabel: string;
+  /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel above a scrim, shown while it is mounted. Sheet and Dialog are built on it. */
+export function Overlay({
+  position,
+  maxWidth,
+  accessibilityLabel,
+  onClose,
+  children,
+}: OverlayProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const isCentered = position === 'center';
+  const progress = useSpringValue(1, 0);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(progress.get() * 2, 1),
+    transform: [{ translateY: Math.max(1 - progress.get(), 0) * (isCentered ? 24 : 240) }],
+  }));
+
+  useBackButton(onClose);
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="flex-1 bg-scrim"
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, isCentered && styles.centered, { paddingTop: top + GUTTER }]}
+      >
+        <Animated.View
+          style={[styles.panel, isCentered && styles.centeredPanel, { maxWidth }, panelStyle]}
+        >
+          <View
+            role="dialog"
+            aria-label={accessibilityLabel}
+            onAccessibilityEscape={onClose}
+            className={`shrink overflow-hidden bg-background ${isCentered ? 'rounded-[24px]' : 'rounded-t-[24px]'}`}
+          >
+            {children}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  centered: { justifyContent: 'center', paddingHorizontal: GUTTER },
+  panel: { width: '100%', flexShrink: 1 },
+  centeredPanel: { marginBottom: 2 * GUTTER },
+});

@@ -1,0 +1,75 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { mergeClasses } from '@/theme/merge-classes';
+
+const getTextClasses = cva('', {
+  variants: {
+    variant: {
+      title: 'font-inter-bold text-title',
+      amount: 'font-inter-bold text-amount',
+      heading: 'font-inter-bold text-heading',
+      section: 'font-inter-semibold text-section',
+      body: 'font-inter-regular text-body',
+      bodyStrong: 'font-inter-semibold text-body',
+      label: 'font-inter-semibold text-label',
+      caption: 'font-inter-regular text-caption',
+      captionStrong: 'font-inter-semibold text-caption',
+      micro: 'font-inter-semibold text-micro',
+    },
+    tone: {
+      text: 'text-text',
+      secondary: 'text-text-secondary',
+      primary: 'text-primary',
+      onPrimary: 'text-on-primary',
+      onSummary: 'text-on-summary',
+      onSummarySecondary: 'text-on-summary-secondary',
+      accent: 'text-accent',
+      onAccent: 'text-on-accent',
+      success: 'text-success',
+      danger: 'text-danger',
+      info: 'text-info',
+      warning: 'text-warning',
+    },
+  },
+});
+
+type TextVariants = VariantProps<typeof getTextClasses>;
+export type TextTone = NonNullable<TextVariants['tone']>;
+
+interface TextProps extends NativeTextProps {
+  variant?: NonNullable<TextVariants['variant']>;
+  tone?: TextTone;
+  /** Gives all digits one width, so that amounts line up. */
+  isTabular?: boolean;
+}
+
+const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
+const MAX_FONT_SCALE = 2;
+/** Display sizes are large already, and must fit a word or an amount in 320 points. */
+const MAX_DISPLAY_FONT_SCALE = 1.3;
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  isTabular = variant === 'amount',
+  className,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const isDisplaySize = variant === 'title' || variant === 'amount' || variant === 'heading';
+
+  return (
+    <NativeText
+      className={mergeClasses(getTextClasses({ variant, tone }), className)}
+      style={[isTabular && TABULAR_FIGURES, style]}
+      maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      {...props}
+    />
+  );
+}
