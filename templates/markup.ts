@@ -1,4 +1,4 @@
-import { removeIllegalCharacters } from '@/domain/text';
+import { sanitizeText } from '@/domain/text';
 
 /** HTML or XML that is safe to embed as it is. Build it with the `markup` tag. */
 export class Markup {
@@ -17,7 +17,7 @@ const ENTITIES: Record<string, string> = {
 };
 
 function escapeText(text: string): string {
-  return removeIllegalCharacters(text).replace(/[&<>"']/g, (character) => ENTITIES[character]!);
+  return sanitizeText(text).replace(/[&<>"']/g, (character) => ENTITIES[character]!);
 }
 
 function serializeValue(value: MarkupValue): string {

@@ -1,7 +1,7 @@
 import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
 
 import { formatEuro } from '@/domain/money';
-import { removeIllegalCharacters } from '@/domain/text';
+import { sanitizeText } from '@/domain/text';
 import type { IsoDate } from '@/types/records';
 
 export const WORKBOOK_MIME_TYPE =
@@ -31,7 +31,7 @@ const MAX_COLUMN_WIDTH = 70;
 export function createTextCell(text: string | null): Cell | null {
   if (!text) return null;
   // Excel decodes `_x0041_` as a character unless its first underscore is encoded too.
-  const value = removeIllegalCharacters(text).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  const value = sanitizeText(text).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
   return { content: { t: 's', v: value }, width: text.length };
 }
 
