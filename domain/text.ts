@@ -18,12 +18,13 @@ export function isStorableText(text: string): boolean {
   return !text.includes('\0') && dropUnpairedSurrogates(text) === text;
 }
 
+export function removeIllegalCharacters(text: string): string {
+  return dropUnpairedSurrogates(text).replace(ILLEGAL_CHARACTER_PATTERN, '');
+}
+
 /** Makes typed or pasted text storable in SQLite, PostgreSQL and XML without further change. */
 export function sanitizeText(text: string): string {
-  return dropUnpairedSurrogates(text)
-    .replace(LINE_END_PATTERN, '\n')
-    .replace(ILLEGAL_CHARACTER_PATTERN, '')
-    .trim();
+  return removeIllegalCharacters(text.replace(LINE_END_PATTERN, '\n')).trim();
 }
 
 /** Like `sanitizeText`, and collapses each run of white space into one space. */
