@@ -27,7 +27,7 @@ export const DOCUMENT_STYLES = `
   .columns>*>*>td{vertical-align:top}
   .subtitle{font-size:12pt;color:${GREY}}
   .right,.number{text-align:right}
-  .number,.date{white-space:nowrap}
+  .number,.nowrap{white-space:nowrap}
   .number{font-variant-numeric:tabular-nums}
   .text{width:100%;white-space:pre-line}
   .list{margin-top:10mm}

@@ -18,7 +18,7 @@ export function renderLines(content: InvoiceContent): Markup {
   const rows = content.lines.map(
     (line) => markup`
       <tr>
-        <td class="date">${renderLineDate(line)}</td>
+        <td class="nowrap">${renderLineDate(line)}</td>
         <td class="text">
           <b>${line.title}</b>
           ${line.description && markup`<small>${line.description}</small>`}

@@ -19,10 +19,10 @@ function renderPaymentRequest(content: InvoiceContent): Markup {
 
   const instructions = markup`
     <p>
-      ${t('documents.payment.transfer', { amount: formatEuro(totalCents) })} <b class="date">${formatIban(iban)}</b>
+      ${t('documents.payment.transfer', { amount: formatEuro(totalCents) })} <b class="nowrap">${formatIban(iban)}</b>
     </p>
     <p>
-      ${t('documents.payment.beneficiary')} ${tradeName}, ${t('documents.payment.remittance')} <span class="date">${number}</span>.
+      ${t('documents.payment.beneficiary')} ${tradeName}, ${t('documents.payment.remittance')} <span class="nowrap">${number}</span>.
     </p>`;
   const qrCode = renderPaymentQr({
     beneficiaryName: tradeName,
@@ -32,7 +32,7 @@ function renderPaymentRequest(content: InvoiceContent): Markup {
   });
   return markup`
     ${renderText(heading, instructions)}
-    <td class="number"><small>${t('documents.payment.scan')}<br>${t('documents.payment.bankApp')}</small></td>
+    <td class="right nowrap"><small>${t('documents.payment.scan')}<br>${t('documents.payment.bankApp')}</small></td>
     <td>${qrCode}</td>`;
 }
 

@@ -20,7 +20,7 @@ function renderRow(row: TimesheetRow): Markup {
   const endsNextDay = row.start !== null && row.end !== null && row.end <= row.start;
   return markup`
     <tr>
-      <td class="date">${formatDate(row.date)}</td>
+      <td class="nowrap">${formatDate(row.date)}</td>
       <td class="text">${row.title}${row.description && markup`<small>${row.description}</small>`}</td>
       <td class="number">${row.start}</td>
       <td class="number">${row.end}${endsNextDay && markup`<small>${t('documents.timesheet.nextDay')}</small>`}</td>

@@ -17,8 +17,14 @@ interface Party extends Address {
 }
 
 /** Empty for a non-EU tax number without a country prefix, which BR-CO-09 rejects. */
-export function getClientVatId({ country, vatId }: ClientSnapshot): string {
-  return isEuCountry(country) || vatId.startsWith(country) ? vatId : '';
+export function getClientVatId(client: ClientSnapshot): string {
+  const { country, vatId } = client;
+  return isEuCountry(country) || vatId.startsWith(getCountryCode(client)) ? vatId : '';
+}
+
+/** Kosovo has no ISO code. EN 16931 lists it as `1A`. */
+function getCountryCode({ country }: Address): string {
+  return country === 'XK' ? '1A' : country;
 }
 
 function renderTaxRegistration(companyId: string, schemeId: string): Markup {
@@ -45,7 +51,7 @@ function renderParty(party: Party, taxRegistration: Markup | false): Markup {
         ${renderText('StreetName', party.street)}
         ${renderText('CityName', party.city)}
         ${renderText('PostalZone', party.postcode)}
-        <cac:Country><cbc:IdentificationCode>${party.country}</cbc:IdentificationCode></cac:Country>
+        <cac:Country><cbc:IdentificationCode>${getCountryCode(party)}</cbc:IdentificationCode></cac:Country>
       </cac:PostalAddress>
       ${taxRegistration}
       <cac:PartyLegalEntity>

@@ -21,9 +21,9 @@ export function renderIcpTotals({ icpTotals }: VatOverview): Markup | null {
     (total) => markup`
       <tr>
         <td>${getQuarterLabel(total.quarter)}</td>
-        <td class="date">${total.vatId}</td>
+        <td class="nowrap">${total.vatId}</td>
         <td class="text">${total.clientName}</td>
-        <td class="date">${formatDateRange(total.supplyStart, total.supplyEnd)}</td>
+        <td class="nowrap">${formatDateRange(total.supplyStart, total.supplyEnd)}</td>
         ${renderAmount(total.baseCents)}
       </tr>`,
   );
@@ -38,8 +38,8 @@ export function renderInvoices({ invoices }: VatOverview): Markup | null {
   const rows = invoices.map(
     ({ creditOfNumber, ...invoice }) => markup`
       <tr>
-        <td class="date">${invoice.number}</td>
-        <td class="date">${formatDate(invoice.invoiceDate)}</td>
+        <td class="nowrap">${invoice.number}</td>
+        <td class="nowrap">${formatDate(invoice.invoiceDate)}</td>
         <td class="text">
           ${invoice.clientSnapshot.name}
           ${creditOfNumber && markup`<small>${t('documents.vatOverview.creditOf', { number: creditOfNumber })}</small>`}

@@ -23,7 +23,7 @@ function renderQuarterCells(
 ): Markup {
   return markup`
     <td class="label">${label}</td>
-    <td class="date">${box}</td>
+    <td class="nowrap">${box}</td>
     ${[...quarters, total].map(getCents).map(renderAmount)}`;
 }
 
