@@ -41,6 +41,17 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
+      // Without NativeWind's preset, which makes every `createElement` call load React Native.
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['babel-preset-expo'],
+            plugins: [['inline-import', { extensions: ['.sql'] }]],
+          },
+        ],
+      },
       testMatch: [`<rootDir>/__tests__/{${NODE_DIRECTORIES.join()}}/**/*.test.ts`],
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup-console.ts'],
     },

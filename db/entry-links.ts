@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/types/database';
 
@@ -12,7 +12,7 @@ export function listEntryLinks(database: Database, entryId: string): EntryLink[]
 }
 
 export function refreshEntryStatuses(database: Database, entryIds: string[]): void {
-  const hasLink = (documentType: EntryLink['documentType']) => sql`exists (
+  const hasLink = (documentType: EntryLink['documentType']): SQL => sql`exists (
     select 1 from ${entryLinks}
     where ${entryLinks.entryId} = ${entries.id} and ${entryLinks.documentType} = ${documentType})`;
 
