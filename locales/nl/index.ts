@@ -4,6 +4,7 @@ import { clients } from './clients';
 import { common } from './common';
 import { documents } from './documents';
 import { entries } from './entries';
+import { handover } from './handover';
 import { invoiceEditor } from './invoice-editor';
 import { invoices } from './invoices';
 import { pro } from './pro';
@@ -21,6 +22,7 @@ export const nl = {
   common,
   documents,
   entries,
+  handover,
   invoiceEditor,
   invoices,
   pro,

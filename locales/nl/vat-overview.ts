@@ -1,1 +1,41 @@
-export const vatOverview = {} as const;
+export const vatOverview = {
+  title: 'Btw-overzicht',
+  revenue: 'Omzet excl. btw',
+  vat: 'Btw',
+  chartLabel: 'Omzet per kwartaal: {{values}}',
+  columns: 'omzet · btw',
+  perQuarter: 'Per kwartaal',
+  months: { 1: 'jan – mrt', 2: 'apr – jun', 3: 'jul – sep', 4: 'okt – dec' },
+  quarterTitle: '{{quarter}}: {{months}}',
+  invoiceCount_zero: 'Geen facturen',
+  invoiceCount_one: '1 factuur',
+  invoiceCount_other: '{{count}} facturen',
+  perRate: 'Per tarief',
+  percentage: '{{rate}}%',
+  rateName: { 21: 'Hoog tarief', 9: 'Laag tarief' },
+  box: 'Rubriek {{box}}',
+  noBox: 'Niet in de aangifte',
+  total: 'Totaal',
+  totalIncl: '{{amount}} incl. btw',
+  icp: 'Opgaaf ICP',
+  icpCaption: 'klanten in de EU',
+  basis:
+    'Verstuurde facturen en creditnota’s, op factuurdatum. Btw op je inkopen en kosten staat hier niet in.',
+  empty: {
+    title: 'Geen facturen in {{year}}',
+    message: 'Zodra je een factuur verstuurt, zie je hier je omzet en btw per kwartaal.',
+  },
+  smallBusiness: {
+    title: 'Kleineondernemersregeling',
+    progress: '{{revenue}} van {{limit}}',
+    remaining: 'Nog {{amount}} tot de grens van {{year}}.',
+    exceeded:
+      '{{amount}} boven de grens. Vanaf de factuur die de grens passeert, reken je btw. Meld je af bij de Belastingdienst en pas je btw-status aan.',
+    basis: 'Vrijgesteld werk en werk dat in het buitenland is belast, tellen niet mee.',
+  },
+  export: {
+    pdf: 'PDF',
+    xlsx: 'Excel',
+    failed: 'Het overzicht kon niet worden gedeeld. Probeer het opnieuw.',
+  },
+} as const;
