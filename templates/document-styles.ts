@@ -33,7 +33,7 @@ export const DOCUMENT_STYLES = `
   .list{margin-top:10mm}
   .list th{font-size:8.5pt;color:${GREY};white-space:nowrap;border-bottom:1px solid ${NAVY}}
   .list td{border-bottom:1px solid ${RULE}}
-  .list td,.list th{padding:2.4mm 0 2.4mm 5mm}
+  .list td,.list th{padding:2mm 0 2mm 5mm}
   .list td:first-child,.list th:first-child{padding-left:0}
   .list small{display:block;line-height:1.45}
   .list .sum{page-break-before:avoid}

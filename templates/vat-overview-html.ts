@@ -13,11 +13,12 @@ import { renderRates, renderZeroRates } from './vat-overview/quarter-tables';
 type Business = Pick<ProfileSnapshot, 'tradeName' | 'kvk' | 'vatId'>;
 
 const STYLES = `
-  section{margin-top:9mm}
+  section{margin-top:9mm;page-break-inside:avoid}
   section h2{color:${NAVY};page-break-after:avoid}
   section .list{margin-top:1mm;font-size:8.5pt}
   .list td,.list th{padding:1.9mm 0 1.9mm 3.5mm}
   .list .label{width:100%;min-width:26mm}
+  .list .number{min-width:22mm}
 `;
 
 export function renderVatOverviewHtml(overview: VatOverview, business: Business): string {

@@ -10,6 +10,12 @@ import {
 } from './builders';
 
 const MILEAGE = { templateName: 'Kilometers', unit: 'km', priceCents: 23 } as const;
+const WORKBOOKS = {
+  title: 'Werkboeken',
+  quantityHundredths: 800,
+  priceCents: 2450,
+  vatRate: 9,
+} as const;
 const NIGHT_SHIFT = { templateName: 'Nachtdienst', start: '22:00', end: '06:30', priceCents: 5250 };
 const DAY_SHIFT = { templateName: 'Dagdienst', start: '07:00', end: '15:30', priceCents: 4500 };
 
@@ -33,7 +39,7 @@ const CONSULTANCY: SampleInvoiceFields = {
       description: 'Van en naar de workshop',
     },
   ],
-  manualLines: [{ title: 'Werkboeken', quantityHundredths: 800, priceCents: 2450, vatRate: 9 }],
+  manualLines: [WORKBOOKS],
 };
 
 function buildLongInvoice(): InvoiceContent {
@@ -100,11 +106,11 @@ export function buildSampleInvoices(logoHash: string): Record<string, InvoiceCon
     }),
     'invoice-logo': buildSampleInvoice({
       ...CONSULTANCY,
-      sequence: 11,
-      invoiceDate: '2026-04-03',
-      dueDate: '2026-04-17',
+      sequence: 40,
+      invoiceDate: '2026-10-02',
+      dueDate: '2026-10-16',
       profile: { email: 'post@vandalen.example' },
-      manualLines: [{ title: 'Korting vaste klant', priceCents: -5000 }],
+      manualLines: [WORKBOOKS, { title: 'Korting vaste klant', priceCents: -5000 }],
       logoHash,
     }),
   };

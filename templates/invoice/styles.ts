@@ -6,7 +6,7 @@ export const INVOICE_STYLES = `
   main{min-height:248mm;padding-bottom:6mm}
   @supports (-webkit-touch-callout:none){@media print{main{min-height:0}}}
   .logo{display:block;max-width:56mm;max-height:20mm;margin:0 0 3mm auto}
-  .parties{margin-top:12mm}
+  .parties{margin-top:10mm}
   .client{padding-right:8mm}
   .details{width:78mm}
   .details th{font-size:8.5pt;font-weight:400;color:${GREY};white-space:nowrap;padding-right:4mm}
@@ -18,7 +18,7 @@ export const INVOICE_STYLES = `
   .totals tbody+tbody{border-top:1px solid ${NAVY}}
   .totals tbody:first-child:not(:last-child) tr:last-child td{padding-bottom:2.5mm}
   .notice{margin-top:6mm;white-space:pre-line}
-  .payment{margin-top:9mm;padding:3mm 2mm 3mm 6mm;border:1px solid ${RULE};border-radius:3mm}
+  .payment{margin-top:7mm;padding:2mm 2mm 2mm 6mm;border:1px solid ${RULE};border-radius:3mm}
   .payment td{vertical-align:middle}
   .payment .text{padding:2mm 4mm 2mm 0}
   .payment h2{font-size:10.5pt}
