@@ -2,6 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
+from config.fields import MillisecondDateTimeField
+
 
 class LowerCaseEmailField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
@@ -20,10 +22,10 @@ class AccountSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     email = serializers.CharField()
     isPro = serializers.BooleanField(source="is_pro")
-    proUntil = serializers.DateTimeField(source="pro_until", allow_null=True)
+    proUntil = MillisecondDateTimeField(source="pro_until", allow_null=True)
 
 
 class SessionSerializer(serializers.Serializer[Any]):
     token = serializers.CharField()
-    expiresAt = serializers.DateTimeField(source="expires_at")
+    expiresAt = MillisecondDateTimeField(source="expires_at")
     account = AccountSerializer()

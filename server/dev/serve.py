@@ -1,0 +1,39 @@
+"""The server of `npm run dev`: creates the database, migrates and serves on the LAN."""
+
+import os
+
+import django
+import psycopg
+import uvicorn
+from django.core.management import call_command
+
+from dev.database import create_database_if_missing
+
+PORT = 8000
+
+
+def main() -> None:
+    os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings.development"
+    django.setup()
+    try:
+        create_database_if_missing()
+    except psycopg.Error as error:
+        cause = str(error).splitlines()[0]
+        print(f"Server not started: start PostgreSQL or set DATABASE_URL ({cause}).")
+        return
+
+    call_command("migrate", verbosity=0)
+    print(f"Server starting on port {PORT}. Sign-in codes are printed here.", flush=True)
+    uvicorn.run(
+        "config.asgi:application",
+        host="0.0.0.0",
+        port=PORT,
+        lifespan="off",
+        log_level="warning",
+        reload=True,
+        reload_dirs=["accounts", "billing", "config", "dev", "sync"],
+    )
+
+
+if __name__ == "__main__":
+    main()
