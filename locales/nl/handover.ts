@@ -5,7 +5,7 @@ export const handover = {
   ublDirectory: 'E-facturen',
   period: 'Periode',
   wholeYear: 'Jaar',
-  contents: 'In het zip-bestand',
+  contents: 'Inhoud',
   overview: { title: 'Btw-overzicht', subtitle: 'Als PDF en Excel' },
   invoices: {
     title_zero: 'Geen facturen',

@@ -1,0 +1,1 @@
+export { VatOverviewScreen as default } from '@/components/vat/VatOverviewScreen';
