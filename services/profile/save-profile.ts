@@ -1,0 +1,54 @@
+import { listConcepts } from '@/db/concepts';
+import { getProfile } from '@/db/profile';
+import { runTransaction } from '@/db/transaction';
+import { EMPTY_PROFILE } from '@/domain/empty-profile';
+import type { ProfileFormOutput } from '@/domain/schemas/profile-form';
+import { saveRecords } from '@/services/save-records';
+import { saveSetting } from '@/services/save-setting';
+import type { WriteContext } from '@/types/dependencies';
+import type { VatStatus } from '@/types/records';
+
+import { listReratedRecords } from './rerate';
+
+function rerateRecords(context: WriteContext, vatStatus: VatStatus): void {
+  const { templates, entries, concepts } = listReratedRecords(context.database, vatStatus);
+  saveRecords(context, 'template', templates);
+  saveRecords(context, 'entry', entries);
+  saveRecords(context, 'concept', concepts);
+}
+
+/** A stale reason would print the wrong legal wording, so it goes also when the rates stay. */
+function clearStaleZeroRateReasons(
+  context: WriteContext,
+  previousStatus: VatStatus,
+  vatStatus: VatStatus,
+): void {
+  const staleConcepts = listConcepts(context.database).filter(
+    ({ zeroRateReason }) =>
+      zeroRateReason !== null && (zeroRateReason === previousStatus || vatStatus !== 'standard'),
+  );
+  saveRecords(
+    context,
+    'concept',
+    staleConcepts.map((concept) => ({ ...concept, zeroRateReason: null })),
+  );
+}
+
+/** Saves the profile and, with `shouldRerate`, the rates that follow from its VAT status. */
+export function saveProfile(
+  context: WriteContext,
+  fields: ProfileFormOutput,
+  { shouldRerate }: { shouldRerate: boolean },
+): void {
+  const { database } = context;
+
+  runTransaction(database, () => {
+    const previousProfile = getProfile(database) ?? EMPTY_PROFILE;
+    saveRecords(context, 'profile', [{ ...previousProfile, ...fields }]);
+    saveSetting(database, 'hasSeenOnboarding', true);
+    if (shouldRerate) rerateRecords(context, fields.vatStatus);
+    if (fields.vatStatus !== previousProfile.vatStatus) {
+      clearStaleZeroRateReasons(context, previousProfile.vatStatus, fields.vatStatus);
+    }
+  });
+}
