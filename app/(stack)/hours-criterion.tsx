@@ -1,0 +1,1 @@
+export { HoursCriterionScreen as default } from '@/components/entries/HoursCriterionScreen';

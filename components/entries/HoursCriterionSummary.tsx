@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SummaryCard } from '@/components/ui/SummaryCard';
+import { Text } from '@/components/ui/Text';
+import {
+  calculateWeeklyHours,
+  CRITERION_HUNDREDTHS,
+  type HoursCriterion,
+} from '@/domain/entries/hours-criterion';
+import { formatQuantityWithUnit } from '@/locales/format';
+import { t } from '@/locales/i18n';
+
+interface HoursCriterionSummaryProps {
+  criterion: HoursCriterion;
+}
+
+function formatRemainingHours(criterion: HoursCriterion): string {
+  const remaining = formatQuantityWithUnit(criterion.remainingHundredths, 'hour');
+  if (criterion.remainingDayCount === 0) return t('entries.criterion.missed', { remaining });
+  if (criterion.remainingDayCount <= 7) {
+    return t('entries.criterion.remainingInLastWeek', { remaining });
+  }
+  return t('entries.criterion.remaining', {
+    remaining,
+    weeklyHours: calculateWeeklyHours(criterion),
+  });
+}
+
+export function HoursCriterionSummary({ criterion }: HoursCriterionSummaryProps): ReactNode {
+  const { year, totalHundredths, remainingHundredths } = criterion;
+  const isMet = remainingHundredths === 0;
+  const percentage = Math.floor((totalHundredths * 100) / CRITERION_HUNDREDTHS);
+
+  return (
+    <SummaryCard
+      label={t('entries.criterion.worked', { year })}
+      amount={formatQuantityWithUnit(totalHundredths, 'hour')}
+      caption={t('entries.criterion.target')}
+      action={
+        isMet ? (
+          <Badge label={t('entries.criterion.met')} tone="success" icon="checkmark" />
+        ) : (
+          <Text variant="heading" tone="accent" isTabular>
+            {t('entries.criterion.percentage', { percentage })}
+          </Text>
+        )
+      }
+    >
+      <ProgressBar
+        tone="accent"
+        progress={totalHundredths / CRITERION_HUNDREDTHS}
+        accessibilityLabel={t('entries.criterion.title')}
+      />
+      {!isMet && (
+        <Text variant="caption" tone="onSummary">
+          {formatRemainingHours(criterion)}
+        </Text>
+      )}
+    </SummaryCard>
+  );
+}

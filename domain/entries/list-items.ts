@@ -1,0 +1,57 @@
+import { getWeekStart } from '@/domain/dates';
+import { calculateLineCents } from '@/domain/money';
+import type { EntryTotals, ListedEntry } from '@/types/entry';
+import type { IsoDate, TimeEntry } from '@/types/records';
+
+export interface WeekItem extends EntryTotals {
+  type: 'week';
+  key: string;
+  weekStart: IsoDate;
+}
+
+export interface EntryItem {
+  type: 'entry';
+  key: string;
+  weekStart: IsoDate;
+  entry: ListedEntry;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export type EntryListItem = WeekItem | EntryItem;
+
+function calculateTotals(entries: TimeEntry[]): EntryTotals {
+  const totals = { hourHundredths: 0, amountCents: 0 };
+  for (const { unit, quantityHundredths, priceCents } of entries) {
+    if (unit === 'hour') totals.hourHundredths += quantityHundredths;
+    totals.amountCents += calculateLineCents(quantityHundredths, priceCents);
+  }
+  return totals;
+}
+
+function groupByWeekStart(entries: ListedEntry[]): Map<IsoDate, ListedEntry[]> {
+  const weeks = new Map<IsoDate, ListedEntry[]>();
+  for (const entry of entries) {
+    const weekStart = getWeekStart(entry.date);
+    const week = weeks.get(weekStart);
+    if (week) week.push(entry);
+    else weeks.set(weekStart, [entry]);
+  }
+  return weeks;
+}
+
+/** Puts a header with subtotals before each ISO week. `entries` holds whole weeks, in order. */
+export function buildListItems(entries: ListedEntry[]): EntryListItem[] {
+  return [...groupByWeekStart(entries)].flatMap(([weekStart, week]): EntryListItem[] => [
+    { type: 'week', key: weekStart, weekStart, ...calculateTotals(week) },
+    ...week.map((entry, index): EntryItem => ({
+      type: 'entry',
+      // An entry that moved to another week can still be in a stale page under its old date.
+      key: `${weekStart}/${entry.id}`,
+      weekStart,
+      entry,
+      isFirst: index === 0,
+      isLast: index === week.length - 1,
+    })),
+  ]);
+}
