@@ -35,6 +35,7 @@ export function createPlatformDependencies(): Omit<Dependencies, 'billing' | 'se
     quickActions: createQuickActions(),
     tokenStore,
     network: createNetwork(),
+    WebSocket,
     appVersion: Constants.expoConfig?.version ?? '',
     DocumentView: WebDocumentView,
     DateTimePicker:

@@ -13,6 +13,7 @@ import type {
   Printer,
   QuickActions,
   ShareSheet,
+  SocketConstructor,
   TokenStore,
 } from './platform';
 
@@ -31,6 +32,7 @@ export interface Dependencies {
   quickActions: QuickActions;
   tokenStore: TokenStore;
   network: Network;
+  WebSocket: SocketConstructor;
   billing: Billing;
   /** The server's base URL, without a trailing slash. */
   serverUrl: string;
@@ -41,3 +43,6 @@ export interface Dependencies {
 
 /** What a use case needs to write records. */
 export type WriteContext = Pick<Dependencies, 'database' | 'clock' | 'createId'>;
+
+/** What a use case needs to call the server. */
+export type ServerContext = WriteContext & Pick<Dependencies, 'tokenStore' | 'serverUrl'>;

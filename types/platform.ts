@@ -74,8 +74,7 @@ export interface Mailer {
 }
 
 export type LogoPickResult =
-  | ({ status: 'picked' } & Omit<Logo, 'hash'>)
-  | { status: 'cancelled' | 'permissionDenied' };
+  ({ status: 'picked' } & Omit<Logo, 'hash'>) | { status: 'cancelled' | 'permissionDenied' };
 
 export interface LogoPicker {
   /** Picks a photo and scales it down to `maxWidth` pixels, keeping transparency. */
@@ -104,6 +103,15 @@ export interface Network {
   /** Reports the current state and every change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
+
+/** The part of a WebSocket that the change signal needs. */
+export interface Socket {
+  addEventListener(type: 'open' | 'message' | 'error', listener: () => void): void;
+  addEventListener(type: 'close', listener: (event: { code?: number }) => void): void;
+  close(): void;
+}
+
+export type SocketConstructor = new (url: string, protocols: string[]) => Socket;
 
 export interface DocumentViewProps {
   /** Self-contained HTML. It is shown with JavaScript and navigation off. */

@@ -14,6 +14,8 @@ import { createRecorders } from '@/dev/stand-ins/recorders';
 import type { Dependencies } from '@/types/dependencies';
 import type { DateTimePickerProps, DocumentViewProps } from '@/types/platform';
 
+import { createStubSocketClass } from './stub-socket';
+
 export const DEFAULT_NOW = '2026-03-10T09:00:00.000Z';
 
 // Host elements that expose their props: `props.html`, and `fireEvent(picker, 'change', value)`.
@@ -41,6 +43,7 @@ export async function createTestDependencies({ now = DEFAULT_NOW }: { now?: Date
     printer: createHtmlPrinter(files, async () => ({ regular: 'AAAA', semibold: 'BBBB' })),
     quickActions: createTriggerableQuickActions(),
     network: createSettableNetwork(),
+    WebSocket: createStubSocketClass(),
     billing: createFakeBilling({ clock }),
     serverUrl: 'http://127.0.0.1:8000',
     appVersion: '1.0.0',

@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DialogProvider } from '@/components/ui/DialogProvider';
 import { PortalHost } from '@/components/ui/PortalHost';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { SyncProvider } from '@/context/SyncProvider';
 import { useSetting } from '@/hooks/use-setting';
 
 import { AppFrame } from './AppFrame';
@@ -18,13 +19,15 @@ export function AppProviders({ children }: AppProvidersProps): ReactNode {
 
   return (
     <AppFrame themePreference={themePreference}>
-      <KeyboardProvider>
-        <ToastProvider>
-          <DialogProvider>
-            <PortalHost>{children}</PortalHost>
-          </DialogProvider>
-        </ToastProvider>
-      </KeyboardProvider>
+      <SyncProvider>
+        <KeyboardProvider>
+          <ToastProvider>
+            <DialogProvider>
+              <PortalHost>{children}</PortalHost>
+            </DialogProvider>
+          </ToastProvider>
+        </KeyboardProvider>
+      </SyncProvider>
     </AppFrame>
   );
 }

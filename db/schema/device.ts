@@ -1,5 +1,6 @@
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Refusal } from '@/types/sync';
 import type { RecordType } from '@/types/sync-record';
 
 export const settings = sqliteTable('settings', {
@@ -15,7 +16,7 @@ export const pendingChanges = sqliteTable(
     recordType: text('record_type').$type<RecordType>().notNull(),
     recordId: text('record_id').notNull(),
     /** Why the server did not store the record. The next local edit clears it. */
-    refusal: text('refusal'),
+    refusal: text('refusal').$type<Refusal>(),
   },
   (table) => [primaryKey({ columns: [table.recordType, table.recordId] })],
 );

@@ -1,1 +1,122 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Meldingen',
+  noticeTitle: 'Melding',
+  intro: 'Je apparaten waren het niet eens. Er is niets verloren gegaan, maar kijk dit even na.',
+  dismiss: 'Laat het zo',
+  dismissQuestion: {
+    title: 'Melding verbergen?',
+    message: 'Er verandert niets aan je gegevens. Je ziet deze melding hier niet meer.',
+    confirm: 'Verbergen',
+  },
+  empty: {
+    title: 'Alles klopt',
+    message: 'Er is niets dat je hoeft na te kijken.',
+  },
+  resolved: {
+    title: 'Dit is opgelost',
+    message: 'Je hoeft hier niets meer voor te doen.',
+  },
+  banner: {
+    view: 'Bekijken',
+    several: '{{noticeCount}} meldingen om na te kijken',
+    severalMessage: 'Je apparaten waren het niet eens. Er is niets verloren gegaan.',
+    expired: 'Log opnieuw in',
+    expiredMessage: 'Synchroniseren is gestopt. Je gegevens staan nog op dit apparaat.',
+    signIn: 'Inloggen',
+    choice: 'Synchroniseren wacht op jou',
+    accountChoiceMessage: 'Kies wat er met de gegevens op dit apparaat gebeurt.',
+    profileChoiceMessage: 'Kies welke bedrijfsgegevens je wilt houden.',
+    choose: 'Kiezen',
+  },
+  invoice: 'Factuur {{number}}',
+  creditNote: 'Creditnota {{number}}',
+  noDescription: 'Zonder omschrijving',
+  moreEntries: 'En nog {{entryCount}}',
+  numberConflict: {
+    title: 'Nummer {{number}} is al gebruikt',
+    summary: 'Het document voor {{client}} heeft een nieuw nummer nodig.',
+    message:
+      'Op een ander apparaat is dit nummer ook verstuurd. Elk nummer mag maar één keer voorkomen, dus dit document krijgt een nieuw nummer. Verder blijft alles gelijk.',
+    oldNumber: 'Was',
+    newNumber: 'Wordt',
+    document: 'Dit document',
+    hint: 'Op de nieuwe pdf staat dat die nummer {{number}} vervangt. Stuur hem daarna naar {{client}}.',
+    creditNoteHint: 'De creditnota verwijst daarna ook naar het nieuwe nummer.',
+    confirm: 'Nummer wijzigen en delen',
+    doneTitle: 'Het nummer is nu {{number}}',
+    doneMessage: 'Zorg dat {{client}} de nieuwe pdf krijgt. Die vervangt {{previousNumber}}.',
+    share: '{{document}} delen',
+  },
+  conceptNumberConflict: {
+    title: 'Nummer {{number}} is al gebruikt',
+    summary: 'Een concept heeft een nieuw nummer nodig.',
+    message:
+      'Je koos dit nummer voor een concept, maar intussen is er een factuur mee verstuurd. Het concept kan het eerstvolgende vrije nummer krijgen.',
+    open: 'Concept openen',
+    confirm: 'Volgende nummer gebruiken',
+    done: 'Het concept krijgt het volgende nummer',
+  },
+  billedTwice: {
+    title: 'Uren staan op twee facturen',
+    summary: 'Factuur {{first}} en {{second}} overlappen.',
+    message:
+      'Op twee apparaten zijn dezelfde uren gefactureerd. Beide facturen zijn bewaard. Crediteer er één, zodat {{client}} niet dubbel betaalt.',
+    invoices: 'Facturen',
+    entries: 'Op beide facturen',
+    hint: 'Staan er ook andere uren op die factuur? Kies dan na het crediteren Opnieuw factureren.',
+    credit: 'Crediteer {{number}}',
+  },
+  creditedTwice: {
+    title: 'Factuur is twee keer gecrediteerd',
+    summary: 'Factuur {{number}} heeft twee creditnota’s.',
+    message:
+      'Op twee apparaten is een creditnota gemaakt voor factuur {{number}}. Beide zijn bewaard, dus {{client}} krijgt nu {{amount}} te veel terug.',
+    documents: 'Documenten',
+    hint: 'Een correctiefactuur heft creditnota {{creditNumber}} op. Je ziet hem eerst als concept.',
+    correct: 'Correctiefactuur maken',
+    conceptNote:
+      'Deze factuur heft creditnota {{creditNumber}} op. Factuur {{number}} was al gecrediteerd.',
+  },
+  entriesChanged: {
+    title: 'Gefactureerde uren zijn gewijzigd',
+    summary: 'Factuur {{number}} wijkt af van je uren.',
+    message:
+      'Deze uren zijn aangepast of verwijderd, terwijl een ander apparaat ze factureerde. Factuur {{number}} is niet veranderd.',
+    invoice: 'Factuur',
+    changes: 'Verschillen',
+    billed: 'Op de factuur',
+    current: 'Nu in je uren',
+    deleted: 'Verwijderd',
+    otherClient: 'Niet meer bij deze klant',
+    breakMinutes: '{{minutes}} min pauze',
+    hint: 'Klopt de factuur? Zet de uren dan terug. Kloppen de uren? Crediteer de factuur en factureer opnieuw.',
+    revert: 'Uren terugzetten',
+    reverted: 'De uren zijn weer gelijk aan de factuur',
+    credit: 'Factuur crediteren',
+  },
+  recordRejected: {
+    title: 'Niet gesynchroniseerd',
+    summary: 'Je account heeft een wijziging niet aangenomen.',
+    message:
+      'Je account heeft deze wijziging niet aangenomen. Ze staat nog op dit apparaat, maar niet op je andere apparaten. De rest synchroniseert gewoon.',
+    hint: 'Kijk de gegevens na en sla ze opnieuw op. Lukt het dan nog niet? Werk de app bij en probeer het opnieuw.',
+    lockedHint: 'Werk de app bij en probeer het opnieuw. Maak tot die tijd een back-up.',
+    retrying: 'We proberen het opnieuw',
+    types: {
+      profile: 'Bedrijfsgegevens',
+      client: 'Klant',
+      template: 'Sjabloon',
+      entry: 'Uren',
+      concept: 'Concept',
+      invoice: 'Factuur',
+      timer: 'Timer',
+    },
+  },
+  logoRejected: {
+    title: 'Logo niet gesynchroniseerd',
+    summary: 'Je andere apparaten hebben dit logo niet.',
+    message:
+      'Je account heeft een logo niet aangenomen. Facturen met dat logo kun je alleen vanaf dit apparaat delen. Kies een andere afbeelding voor nieuwe facturen.',
+    choose: 'Ander logo kiezen',
+  },
+} as const;
