@@ -1,12 +1,3 @@
-const path = require('node:path');
+const { createMetroConfig } = require('./metro.shared');
 
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-const config = getDefaultConfig(__dirname);
-config.resolver.sourceExts.push('sql');
-
-module.exports = withNativeWind(config, {
-  input: path.join(__dirname, 'global.css'),
-  inlineRem: 16,
-});
+module.exports = createMetroConfig(__dirname);

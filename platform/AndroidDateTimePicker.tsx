@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { t } from '@/locales/i18n';
 import type { DateTimePickerProps } from '@/types/platform';
 
 import { formatPickerValue, parsePickerValue, PICKER_TIME_ZONE } from './picker-value';
@@ -15,8 +15,6 @@ export function AndroidDateTimePicker({
   onChange,
   onDismiss,
 }: DateTimePickerProps): null {
-  const { t } = useTranslation();
-
   const handleDismiss = useEffectEvent(onDismiss);
   const handleConfirm = useEffectEvent((date: Date) => {
     onChange(formatPickerValue(mode, date));

@@ -1,0 +1,8 @@
+declare module '*.wasm' {
+  const moduleId: number;
+  export default moduleId;
+}
+
+declare module 'sql.js/dist/sql-wasm-browser.js' {
+  export { default } from 'sql.js';
+}
