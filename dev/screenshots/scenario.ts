@@ -1,0 +1,34 @@
+import type { Page } from 'playwright-core';
+
+import type { ScriptOptions } from '@/dev/browser/script-handle';
+
+import type { Variant } from './variants';
+
+export interface ScenarioContext {
+  page: Page;
+  variant: Variant;
+  /** Writes `<scenario name>-<suffix>.png`, or `<scenario name>.png` without a suffix. */
+  capture(suffix?: string): Promise<void>;
+  navigate(path: string): Promise<void>;
+  /** Taps the last visible element with this accessibility label or text. A string matches whole. */
+  tap(labelOrText: string | RegExp): Promise<void>;
+  /** Replaces the text of the visible input with this accessibility label. */
+  fill(label: string | RegExp, text: string): Promise<void>;
+  /** Scrolls every visible scroll view to its end. */
+  scrollToEnd(): Promise<void>;
+  executeSql(sql: string): Promise<Record<string, unknown>[]>;
+}
+
+/** A file in scenarios/ exports a list of these as `scenarios`. */
+export interface Scenario extends Omit<ScriptOptions, 'fontScale'> {
+  name: string;
+  database: 'empty' | 'sample';
+  /** The route on which the app starts. Defaults to `/`. */
+  url?: string;
+  /** Adds the narrow and large-text variants. */
+  isMainScreen?: boolean;
+  /** Matches console errors that the scenario provokes. Any other one fails the run. */
+  expectedError?: RegExp;
+  /** Defaults to one capture of the first screen. */
+  run?: (context: ScenarioContext) => Promise<void>;
+}
