@@ -14,5 +14,8 @@ export const SHADOWS = {
   footer: { boxShadow: '0 -4px 16px rgba(10, 10, 20, 0.08)' },
 } as const;
 
+/** For a text input that draws its own focus state. */
+export const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+
 /** Reanimated skips the spring when the system asks for reduced motion. */
 export const SOFT_SPRING = { damping: 26, stiffness: 280, mass: 0.8 } as const;

@@ -1,13 +1,10 @@
-import '@/global.css';
-
-import { type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '@/context/ThemeProvider';
-import { useAppFonts } from '@/hooks/use-app-fonts';
 import { i18n } from '@/locales/i18n';
 
 interface AppFrameProps {
@@ -15,12 +12,8 @@ interface AppFrameProps {
   children: ReactNode;
 }
 
-/** The providers that work without a database: fonts, texts, safe areas and the theme. */
+/** The providers that work without a database: texts, safe areas and the theme. */
 export function AppFrame({ themePreference, children }: AppFrameProps): ReactNode {
-  const areFontsReady = useAppFonts();
-
-  if (!areFontsReady) return null;
-
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

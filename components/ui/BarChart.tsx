@@ -23,12 +23,14 @@ export function BarChart({
 }: BarChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  const values = bars.map((bar) => bar.value);
 
   return (
     <View
       accessible
       role="img"
       aria-label={accessibilityLabel}
+      className="-mx-3"
       style={{ height }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
@@ -41,10 +43,13 @@ export function BarChart({
             width={width}
             height={height}
             barRadius={bars.length > 6 ? 4 : 8}
-            barWidthRatio={0.78}
+            barWidthRatio={0.9}
             labelStrategy="show"
             formatXLabel={(label) => formatLabel(String(label))}
             showYAxisLabels={false}
+            // The chart reserves the width of these labels even when they are hidden.
+            formatYLabel={() => ''}
+            yDomain={[Math.min(0, ...values), Math.max(1, ...values)]}
             showHorizontalGridLines={false}
             legend={false}
             theme={{

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RadioRow } from './RadioRow';
 import { RowGroup } from './RowGroup';
+import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { TextField } from './TextField';
 
 export interface SheetOption<Value> {
   value: Value;
@@ -48,6 +48,7 @@ export function OptionSheet<Value extends string | number>({
 
   if (!isOpen) return null;
 
+  const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
   const searchTerm = normalizeForSearch(query);
   const matches = options.filter((option) => normalizeForSearch(option.label).includes(searchTerm));
 
@@ -61,18 +62,15 @@ export function OptionSheet<Value extends string | number>({
     onSelect(selectedValue);
   }
 
-  const searchField = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (
-    <TextField
-      label={t('common.search')}
-      value={query}
-      onChangeText={setQuery}
-      returnKeyType="search"
-      autoCorrect={false}
-    />
-  );
-
   return (
-    <Sheet isOpen title={title} onClose={handleClose} header={searchField} footer={footer}>
+    <Sheet
+      isOpen
+      title={title}
+      onClose={handleClose}
+      isFullHeight={isSearchable}
+      header={isSearchable && <SearchField value={query} onChangeText={setQuery} />}
+      footer={footer}
+    >
       {matches.length > 0 && (
         <RowGroup>
           {matches.map((option) => (

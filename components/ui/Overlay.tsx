@@ -13,6 +13,7 @@ import { Portal } from './Portal';
 interface OverlayProps {
   position: 'bottom' | 'center';
   maxWidth?: number;
+  isFullHeight?: boolean;
   accessibilityLabel: string;
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
@@ -23,6 +24,7 @@ interface OverlayProps {
 export function Overlay({
   position,
   maxWidth,
+  isFullHeight = false,
   accessibilityLabel,
   onClose,
   children,
@@ -55,13 +57,18 @@ export function Overlay({
         style={[styles.container, isCentered && styles.centered, { paddingTop: top + GUTTER }]}
       >
         <Animated.View
-          style={[styles.panel, isCentered && styles.centeredPanel, { maxWidth }, panelStyle]}
+          style={[
+            styles.panel,
+            isCentered && styles.centeredPanel,
+            { maxWidth, flexGrow: isFullHeight ? 1 : 0 },
+            panelStyle,
+          ]}
         >
           <View
             role="dialog"
             aria-label={accessibilityLabel}
             onAccessibilityEscape={onClose}
-            className={`shrink overflow-hidden bg-background ${isCentered ? 'rounded-[24px]' : 'rounded-t-[24px]'}`}
+            className={`shrink grow overflow-hidden bg-background ${isCentered ? 'rounded-[24px]' : 'rounded-t-[24px]'}`}
           >
             {children}
           </View>

@@ -13,6 +13,8 @@ interface SheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
+  /** Keeps the height constant, for content that is filtered while the user types. */
+  isFullHeight?: boolean;
   /** Stays above the scrolling body. */
   header?: ReactNode;
   /** Stays beneath the scrolling body, above the keyboard. */
@@ -23,7 +25,15 @@ interface SheetProps {
 const CENTERED_WIDTH = 480;
 
 /** A bottom sheet, or a centred panel in a wide window. */
-export function Sheet({ isOpen, title, onClose, header, footer, children }: SheetProps): ReactNode {
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  isFullHeight,
+  header,
+  footer,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const { bottom } = useSafeAreaInsets();
@@ -34,6 +44,7 @@ export function Sheet({ isOpen, title, onClose, header, footer, children }: Shee
     <Overlay
       position={isWide ? 'center' : 'bottom'}
       maxWidth={isWide ? CENTERED_WIDTH : undefined}
+      isFullHeight={isFullHeight}
       accessibilityLabel={title}
       onClose={onClose}
     >

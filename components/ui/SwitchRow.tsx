@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useTheme } from '@/context/ThemeProvider';
+import { useSpringValue } from '@/hooks/use-spring-value';
 
 import { RowContent } from './RowContent';
 
@@ -12,20 +13,30 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
+const THUMB_TRAVEL = 20;
+
+/** The whole row toggles, which gives a larger target than the system's Switch. */
 export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const thumbOffset = useSpringValue(isOn ? THUMB_TRAVEL : 0);
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbOffset.get() }] }));
 
   return (
-    <View className="min-h-[52px] flex-row items-center gap-3 px-3.5 py-2.5">
+    <Pressable
+      role="switch"
+      aria-label={title}
+      accessibilityHint={subtitle}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      className="min-h-[52px] flex-row items-center gap-3 px-3.5 py-2.5 active:bg-surface-active"
+    >
       <RowContent title={title} subtitle={subtitle} maxLines={0} />
-      <Switch
-        aria-label={title}
-        value={isOn}
-        onValueChange={onChange}
-        hitSlop={8}
-        trackColor={{ false: colors.placeholder, true: colors.primary }}
-        thumbColor={colors.onSummary}
-      />
-    </View>
+      <View
+        className={`w-[50px] flex-row rounded-full p-[3px] ${isOn ? 'bg-primary' : 'bg-placeholder'}`}
+      >
+        <Animated.View style={thumbStyle}>
+          <View className="h-6 w-6 rounded-full bg-surface" />
+        </Animated.View>
+      </View>
+    </Pressable>
   );
 }

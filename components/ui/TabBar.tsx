@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   const horizontalPosition = isWide
     ? { width: LIST_PANE_WIDTH - 2 * TAB_BAR_MARGIN }
-    : { right: insets.right + TAB_BAR_MARGIN };
+    : { right: TAB_BAR_MARGIN };
 
   return (
     <View
@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={{
         ...SHADOWS.floating,
         ...horizontalPosition,
-        left: insets.left + TAB_BAR_MARGIN,
+        left: TAB_BAR_MARGIN,
         bottom: Math.max(insets.bottom, TAB_BAR_MARGIN),
         height: TAB_BAR_HEIGHT,
       }}

@@ -1,9 +1,9 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { useTheme } from '@/context/ThemeProvider';
-import { SHADOWS } from '@/theme/layout';
+import { NO_OUTLINE, SHADOWS } from '@/theme/layout';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { FieldError } from './FieldError';
@@ -19,9 +19,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'classNam
   isLarge?: boolean;
   ref?: Ref<TextInput | null>;
 }
-
-// The card's border shows the focus instead.
-const NO_OUTLINE: TextStyle = { outlineStyle: 'solid', outlineWidth: 0 };
 
 export function TextField({
   label,
