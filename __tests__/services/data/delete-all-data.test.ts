@@ -1,0 +1,65 @@
+import { drizzle } from 'drizzle-orm/sql-js';
+import initSqlJs from 'sql.js';
+
+import { LOGO } from '@/__tests__/support/backup';
+import { createTestDependencies } from '@/__tests__/support/dependencies';
+import { addClient, addInvoice, addProfile } from '@/__tests__/support/factories';
+import { storeLogo } from '@/db/logos';
+import { migrateDatabase } from '@/db/migrate';
+import * as schema from '@/db/schema';
+import { getSetting } from '@/db/settings';
+import { loadSampleData } from '@/dev/sample-data';
+import { createBackup } from '@/services/backup/create-backup';
+import { deleteAllData } from '@/services/data/delete-all-data';
+import { deleteAllRecords } from '@/services/data/delete-all-records';
+
+test('empties every table, so that no tombstone is left to push', async () => {
+  const device = await createTestDependencies();
+  loadSampleData(device);
+  storeLogo(device.database, LOGO);
+
+  deleteAllData(device);
+
+  const rows = Object.values(schema).flatMap((table) => device.database.select().from(table).all());
+  expect(rows).toEqual([]);
+});
+
+test('deletes the exported files', async () => {
+  const device = await createTestDependencies();
+  await createBackup(device);
+
+  deleteAllData(device);
+
+  expect(device.files.listFileNames()).toEqual([]);
+});
+
+test('leaves no deleted text in the database file', async () => {
+  const connection = new (await initSqlJs()).Database();
+  const device = { ...(await createTestDependencies()), database: drizzle(connection) };
+  await migrateDatabase(device.database);
+  loadSampleData(device);
+  const hasClientName = () => Buffer.from(connection.export()).includes('Noorderlicht');
+  expect(hasClientName()).toBe(true);
+
+  deleteAllData(device);
+
+  expect(hasClientName()).toBe(false);
+});
+
+test('locks sent invoices again afterwards', async () => {
+  const device = await createTestDependencies();
+  deleteAllRecords(device.database);
+  addProfile(device);
+  addInvoice(device, addClient(device));
+
+  expect(() => device.database.delete(schema.invoices).run()).toThrow();
+});
+
+test('deleteAllRecords keeps the device settings', async () => {
+  const device = await createTestDependencies();
+  addProfile(device);
+
+  deleteAllRecords(device.database);
+
+  expect(getSetting(device.database, 'hasSeenOnboarding')).toBe(true);
+});

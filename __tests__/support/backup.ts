@@ -1,0 +1,43 @@
+import { buf as calculateCrc32 } from 'crc-32';
+
+import { createPickedFile } from '@/dev/stand-ins/file-store';
+import { calculateLogoHash } from '@/domain/logo-hash';
+import { createBackup } from '@/services/backup/create-backup';
+import { iterateDeviceItems } from '@/services/backup/device-items';
+import type { Logo } from '@/types/records';
+
+import type { TestDependencies } from './dependencies';
+
+const LOGO_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export const LOGO: Logo = {
+  hash: calculateLogoHash(LOGO_BASE64),
+  mimeType: 'image/png',
+  base64: LOGO_BASE64,
+};
+
+export function createTextFile(text: string) {
+  return createPickedFile('back-up.notuur', new TextEncoder().encode(text));
+}
+
+export async function createBackupText(dependencies: TestDependencies) {
+  const file = await createBackup(dependencies);
+  return new TextDecoder().decode(await dependencies.files.readBytes(file));
+}
+
+export async function createBackupFile(dependencies: TestDependencies) {
+  return createTextFile(await createBackupText(dependencies));
+}
+
+/** Gives edited backup text a matching checksum, so that only its content can be refused. */
+export function repairChecksum(text: string) {
+  const bodyLength = text.lastIndexOf('{"type":"end"');
+  const body = text.slice(0, bodyLength);
+  const crc32 = calculateCrc32(new TextEncoder().encode(body)) >>> 0;
+  return `${body}${JSON.stringify({ ...JSON.parse(text.slice(bodyLength)), crc32 })}\n`;
+}
+
+export function listItems({ database }: TestDependencies) {
+  return [...iterateDeviceItems(database)];
+}
