@@ -1,3 +1,5 @@
+import '@/global.css';
+
 import type { ComponentProps, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
