@@ -1,4 +1,5 @@
 import pytest
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from accounts.models import Account
@@ -9,6 +10,13 @@ from config.tests.helpers import create_client, create_pro_account
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A clock that starts at the current time and moves with `clock.shift`."""
+    time_machine.move_to(timezone.now())
+    return time_machine
 
 
 @pytest.fixture

@@ -60,8 +60,7 @@ def request_code(email: str, client_network: str) -> None:
                 "expires_at": expires_at,
             },
         )
-    # Celery logs `argsrepr` instead of the arguments.
-    send_sign_in_code.apply_async((email, code), expires=expires_at, argsrepr="(redacted)")
+    send_sign_in_code.apply_async((email, code), expires=expires_at)
 
 
 def verify_code(email: str, code: str) -> DeviceSession:

@@ -1,4 +1,5 @@
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
@@ -12,9 +13,9 @@ django_application = get_asgi_application()
 from config.body_limit import BodyLimitMiddleware  # noqa: E402
 from sync.consumers import ChangeConsumer  # noqa: E402
 
-websocket_routes = [
-    path("sync/live", ChangeConsumer.as_asgi()),
-    re_path("", WebsocketDenier.as_asgi()),
+websocket_routes: list[Any] = [
+    path("sync/live", ChangeConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
 ]
 
 application = ProtocolTypeRouter(

@@ -18,13 +18,14 @@ class ErrorResponseSerializer(serializers.Serializer[Any]):
 
 
 class ErrorAwareSchema(AutoSchema):
-    """Documents the common error body for every status that a view does not list itself."""
+    """Documents the common error body for the statuses that every view can answer."""
 
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
         responses = super()._get_response_bodies(direction)
         for status_range, description in [("4XX", "Refused"), ("503", "Temporarily unavailable")]:
             error = OpenApiResponse(ErrorResponseSerializer, description)
-            responses.setdefault(status_range, self._get_response_for_code(error, status_range))
+            body = self._get_response_for_code(error, status_range)  # type: ignore[no-untyped-call]
+            responses.setdefault(status_range, body)
         return responses
 
 

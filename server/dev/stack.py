@@ -16,6 +16,7 @@ import time
 from collections.abc import Callable, Iterator
 from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
+from datetime import timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -24,6 +25,7 @@ import redis
 import requests
 from aiosmtpd.controller import Controller
 from django.core.management import call_command
+from django.utils import timezone
 
 from config import celery_app
 from dev.database import create_database_if_missing, drop_database
@@ -46,6 +48,18 @@ class Stack:
     mail_directory: Path
     # The variables with which manage.py addresses this stack.
     environment: dict[str, str]
+
+    def create_pro_token(self) -> str:
+        """Returns the bearer token of a new Pro account."""
+        # Models can be imported only after run_stack has set Django up.
+        from accounts.models import Account
+        from accounts.sessions import create_session, issue_token
+
+        account = Account.objects.create(
+            email=f"{secrets.token_hex(8)}@example.com",
+            pro_until=timezone.now() + timedelta(days=1),
+        )
+        return issue_token(create_session(account))
 
 
 def find_free_port() -> int:

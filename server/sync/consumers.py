@@ -31,7 +31,7 @@ class ChangeConsumer(AsyncJsonWebsocketConsumer):
         await self.accept(SUBPROTOCOL)
 
     async def authenticate(self) -> DeviceSession | None:
-        subprotocols = self.scope["subprotocols"]
+        subprotocols = list(self.scope["subprotocols"])
         if len(subprotocols) != 2 or subprotocols[0] != SUBPROTOCOL:
             return None
         try:

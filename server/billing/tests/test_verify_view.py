@@ -15,7 +15,7 @@ def test_active_purchase_grants_pro(store, free_client):
 
     body = post_proof(free_client, "token").json()
 
-    assert (body["isPro"], body["proUntil"]) == (True, "2090-01-01T00:00:00Z")
+    assert (body["isPro"], body["proUntil"]) == (True, "2090-01-01T00:00:00.000Z")
 
 
 def test_purchase_without_access_grants_nothing(store, free_client):

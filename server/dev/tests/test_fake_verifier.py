@@ -7,7 +7,7 @@ from config.tests.helpers import get_error
 def test_active_proof_grants_pro(free_client):
     response = post_proof(free_client, "fake/abc/2090-01-01T00:00:00.000Z", store="apple")
 
-    assert response.json()["proUntil"] == "2090-01-01T00:00:00Z"
+    assert response.json()["proUntil"] == "2090-01-01T00:00:00.000Z"
 
 
 def test_lapsed_proof_ends_pro(free_client):

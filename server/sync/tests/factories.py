@@ -1,6 +1,9 @@
 """Valid records in the app's wire format, each wrapped as `{type, record}`."""
 
 import uuid
+from io import BytesIO
+
+from PIL import Image
 
 from sync.serializers.records import PROFILE_ID, TIMER_ID
 
@@ -170,3 +173,9 @@ def build_credit_note(invoice, sequence, **changes):
         "totalCents": -38720,
     }
     return build_invoice(sequence, **fields | changes)
+
+
+def build_image(image_format="PNG", size=(600, 200)):
+    buffer = BytesIO()
+    Image.new("RGB", size, "navy").save(buffer, image_format)
+    return buffer.getvalue()

@@ -1,3 +1,5 @@
+import base64
+import hashlib
 import json
 
 
@@ -21,3 +23,11 @@ def get_results(response):
 
 def get_outcomes(response):
     return [result["outcome"] for result in get_results(response)]
+
+
+def get_logo_url(content):
+    return f"/logos/{hashlib.sha256(content).hexdigest()}"
+
+
+def upload_logo(client, content, url=None):
+    return client.put(url or get_logo_url(content), {"base64": base64.b64encode(content).decode()})
