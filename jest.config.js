@@ -21,6 +21,8 @@ function createAppProject(displayName, preset, testMatch) {
     displayName,
     testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
+    // StatusBar keeps an immediate across tests, and clearing a fake one stalls Node's real queue.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] },
     moduleNameMapper: {
       '\\.css$': '<rootDir>/__tests__/support/empty-module.ts',
       ...preset.moduleNameMapper,
