@@ -43,3 +43,12 @@ export function getInitials(name: string): string {
   const characters = initials.length > 0 ? initials.slice(0, 2) : Array.from(line).slice(0, 1);
   return characters.join('').toUpperCase();
 }
+
+/** Drops case and accents, so that `cafe` finds `Café`. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .trim()
+    .toLowerCase();
+}

@@ -1,6 +1,6 @@
 import { formatEuro } from '@/domain/money';
 import { formatQuantity } from '@/domain/quantity';
-import type { Unit } from '@/types/records';
+import type { Template, Unit } from '@/types/records';
 
 import { t } from './i18n';
 
@@ -16,4 +16,13 @@ export function formatQuantityWithUnit(hundredths: number, unit: Unit): string {
 /** `€ 52,50 per uur` */
 export function formatUnitPrice(cents: number, unit: Unit): string {
   return t('units.unitPrice', { price: formatEuro(cents), unit: t(`units.singular.${unit}`) });
+}
+
+/** `€ 52,50 per uur · 21% btw` */
+export function formatTemplateRate({
+  priceCents,
+  unit,
+  vatRate,
+}: Pick<Template, 'priceCents' | 'unit' | 'vatRate'>): string {
+  return t('clients.templates.summary', { price: formatUnitPrice(priceCents, unit), vatRate });
 }

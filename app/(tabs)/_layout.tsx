@@ -1,10 +1,16 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components/ui/TabBar';
+import { useIsOnboarding } from '@/hooks/profile/use-onboarding';
 import { TAB_NAMES } from '@/store/selection-store';
 
 export default function TabsLayout(): ReactNode {
+  const isOnboarding = useIsOnboarding();
+
+  if (isOnboarding) return <Redirect href="/onboarding" />;
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TAB_NAMES.map((name) => (

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { normalizeForSearch } from '@/domain/text';
+
 import { RadioRow } from './RadioRow';
 import { RowGroup } from './RowGroup';
 import { SearchField } from './SearchField';
@@ -25,14 +27,6 @@ interface OptionSheetProps<Value> {
 }
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 10;
-
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
-}
 
 export function OptionSheet<Value extends string | number>({
   isOpen,
