@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { useDependencies } from '@/context/DependenciesProvider';
-import { getToday, getYear } from '@/domain/dates';
+import { getYear } from '@/domain/dates';
 import type { Database } from '@/types/database';
 
 import { useQuery } from './use-query';
+import { useToday } from './use-today';
 
 export interface YearChoice {
   /** The current year and every year with data, latest first. */
@@ -15,10 +15,10 @@ export interface YearChoice {
 
 /** Starts at the latest year with data, so that January does not open on an empty year. */
 export function useYearChoice(listYears: (database: Database) => number[]): YearChoice {
-  const { clock } = useDependencies();
+  const today = useToday();
   const [selectedYear, selectYear] = useState<number | null>(null);
   const dataYears = useQuery(listYears);
-  const currentYear = getYear(getToday(clock.getNow()));
+  const currentYear = getYear(today);
   const years = [...new Set([currentYear, ...dataYears])].sort((left, right) => right - left);
   const defaultYear = years.find((year) => year <= currentYear && dataYears.includes(year));
   return { years, year: selectedYear ?? defaultYear ?? currentYear, selectYear };

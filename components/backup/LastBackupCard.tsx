@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import { useDependencies } from '@/context/DependenciesProvider';
 import { countDaysBetween, formatDate, getClockTime, getToday } from '@/domain/dates';
 import { useSetting } from '@/hooks/use-setting';
+import { useToday } from '@/hooks/use-today';
 
 export function LastBackupCard(): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useDependencies();
+  const today = useToday();
   const [lastBackupAt] = useSetting('lastBackupAt');
 
   if (!lastBackupAt) {
@@ -23,7 +23,7 @@ export function LastBackupCard(): ReactNode {
 
   const date = getToday(new Date(lastBackupAt));
   const time = getClockTime(new Date(lastBackupAt));
-  const count = countDaysBetween(date, getToday(clock.getNow()));
+  const count = countDaysBetween(date, today);
 
   return (
     <SummaryCard
