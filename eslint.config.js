@@ -78,7 +78,7 @@ const layerConfigs = LAYERS.flatMap((layer, layerIndex) =>
 );
 
 module.exports = defineConfig([
-  { ignores: ['**/.expo/', 'dist/', 'drizzle/', 'server/', 'api/schema.ts', 'api/schema.d.ts'] },
+  { ignores: ['**/.expo/', 'dist/', 'drizzle/', 'server/', 'api/schema.generated.ts'] },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

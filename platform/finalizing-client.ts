@@ -1,6 +1,5 @@
 import type { SQLiteBindParams, SQLiteDatabase, SQLiteExecuteSyncResult } from 'expo-sqlite';
 
-type ExecuteMethod = 'executeSync' | 'executeForRawResultSync';
 type StatementResult = Pick<
   SQLiteExecuteSyncResult<unknown>,
   'changes' | 'lastInsertRowId' | 'getAllSync' | 'getFirstSync'
@@ -12,10 +11,12 @@ type StatementResult = Pick<
  * Drizzle's driver calls, and finalizes a statement after each execution.
  */
 export function createFinalizingClient(connection: SQLiteDatabase): SQLiteDatabase {
-  function execute(method: ExecuteMethod, sql: string, params: SQLiteBindParams): StatementResult {
+  function execute(sql: string, params: SQLiteBindParams, isRaw: boolean): StatementResult {
     const statement = connection.prepareSync(sql);
     try {
-      const result = statement[method](params);
+      const result = isRaw
+        ? statement.executeForRawResultSync(params)
+        : statement.executeSync(params);
       const rows = result.getAllSync();
       return {
         changes: result.changes,
@@ -30,9 +31,8 @@ export function createFinalizingClient(connection: SQLiteDatabase): SQLiteDataba
 
   return {
     prepareSync: (sql: string) => ({
-      executeSync: (params: SQLiteBindParams) => execute('executeSync', sql, params),
-      executeForRawResultSync: (params: SQLiteBindParams) =>
-        execute('executeForRawResultSync', sql, params),
+      executeSync: (params: SQLiteBindParams) => execute(sql, params, false),
+      executeForRawResultSync: (params: SQLiteBindParams) => execute(sql, params, true),
     }),
   } as SQLiteDatabase;
 }

@@ -9,7 +9,9 @@ interface Fiber {
  * `maxFontSizeMultiplier`, which react-native-web leaves out of the DOM.
  */
 export function applyFontScale(fontScale: number): void {
-  for (const element of document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')) {
+  for (const element of Array.from(
+    document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea'),
+  )) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber')) ?? '';
     let scale = fontScale;
     let fiber: Fiber | null | undefined = Reflect.get(element, fiberKey)?.return;

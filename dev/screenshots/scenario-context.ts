@@ -74,7 +74,7 @@ export function createScenarioContext(
     async scrollToEnd() {
       await prepareLayout();
       await page.evaluate(() => {
-        for (const element of document.querySelectorAll('div')) {
+        for (const element of Array.from(document.querySelectorAll('div'))) {
           if (/auto|scroll/.test(getComputedStyle(element).overflowY)) {
             element.scrollTop = element.scrollHeight;
           }
