@@ -1,4 +1,4 @@
-import type { TimeEntry } from './records';
+import type { Template, TimeEntry } from './records';
 
 /** Derived from the concepts and invoices that refer to an entry. It is never synced. */
 export type EntryStatus = 'open' | 'concept' | 'invoiced' | 'nonBillable';
@@ -32,4 +32,12 @@ export interface EntryDetails {
   entry: ListedEntry;
   conceptId: string | null;
   invoice: { id: string; number: string } | null;
+}
+
+/** A template as the entry editor offers it. `name` is `null` when its record is missing. */
+export interface TemplateOption extends Pick<
+  Template,
+  'id' | 'clientId' | 'unit' | 'priceCents' | 'vatRate'
+> {
+  name: string | null;
 }

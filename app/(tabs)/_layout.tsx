@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
+import { QuickActionHandler } from '@/components/entries/QuickActionHandler';
 import { TabBar } from '@/components/ui/TabBar';
 import { useIsOnboarding } from '@/hooks/profile/use-onboarding';
 import { TAB_NAMES } from '@/store/selection-store';
@@ -12,10 +13,13 @@ export default function TabsLayout(): ReactNode {
   if (isOnboarding) return <Redirect href="/onboarding" />;
 
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TAB_NAMES.map((name) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {TAB_NAMES.map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <QuickActionHandler />
+    </>
   );
 }

@@ -5,23 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { BarChart } from '@/components/ui/BarChart';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { YearChips } from '@/components/ui/YearChips';
 import { formatMonthName } from '@/domain/dates';
 import { useHoursCriterion } from '@/hooks/entries/use-hours-criterion';
-import { formatQuantityWithUnit } from '@/locales/format';
+import { formatHours } from '@/locales/format-entry';
 
 import { HoursCriterionSummary } from './HoursCriterionSummary';
-
-function formatHours(hundredths: number): string {
-  return formatQuantityWithUnit(hundredths, 'hour');
-}
 
 export function HoursCriterionScreen(): ReactNode {
   const { t } = useTranslation();
@@ -35,16 +30,7 @@ export function HoursCriterionScreen(): ReactNode {
   return (
     <StackScreen title={t('entries.criterion.title')}>
       {years.length > 1 && (
-        <ChipRow>
-          {years.map((year) => (
-            <Chip
-              key={year}
-              label={String(year)}
-              isSelected={year === criterion.year}
-              onPress={() => selectYear(year)}
-            />
-          ))}
-        </ChipRow>
+        <YearChips years={years} selectedYear={criterion.year} onSelect={selectYear} />
       )}
       <HoursCriterionSummary criterion={criterion} />
       {barsWithHours.length > 0 ? (

@@ -9,7 +9,7 @@ import {
   CRITERION_HUNDREDTHS,
   type HoursCriterion,
 } from '@/domain/entries/hours-criterion';
-import { formatQuantityWithUnit } from '@/locales/format';
+import { formatHours } from '@/locales/format-entry';
 import { t } from '@/locales/i18n';
 
 interface HoursCriterionSummaryProps {
@@ -17,7 +17,7 @@ interface HoursCriterionSummaryProps {
 }
 
 function formatRemainingHours(criterion: HoursCriterion): string {
-  const remaining = formatQuantityWithUnit(criterion.remainingHundredths, 'hour');
+  const remaining = formatHours(criterion.remainingHundredths);
   if (criterion.remainingDayCount === 0) return t('entries.criterion.missed', { remaining });
   if (criterion.remainingDayCount <= 7) {
     return t('entries.criterion.remainingInLastWeek', { remaining });
@@ -36,7 +36,7 @@ export function HoursCriterionSummary({ criterion }: HoursCriterionSummaryProps)
   return (
     <SummaryCard
       label={t('entries.criterion.worked', { year })}
-      amount={formatQuantityWithUnit(totalHundredths, 'hour')}
+      amount={formatHours(totalHundredths)}
       caption={t('entries.criterion.target')}
       action={
         isMet ? (

@@ -1,15 +1,16 @@
-import { getClient, listClients } from '@/db/clients';
+import { listClients } from '@/db/clients';
 import { listEntriesInPeriod } from '@/db/entry-list';
 import { getSetting } from '@/db/settings';
-import { listTemplates } from '@/db/templates';
 import { addDays } from '@/domain/dates';
-import { chooseTemplate, getRate } from '@/domain/entries/entry-rate';
+import { getRate } from '@/domain/entries/entry-rate';
 import type { TimerRange } from '@/domain/entries/timer';
 import { type EntryFormValues, toEntryFormValues } from '@/domain/schemas/entry-form';
 import type { Database } from '@/types/database';
-import type { IsoDate, NonBillableCategory, Template } from '@/types/records';
+import type { TemplateOption } from '@/types/entry';
+import type { IsoDate, NonBillableCategory } from '@/types/records';
 
 import { listRecentEntries } from './recent-entries';
+import { getDefaultOption } from './template-options';
 
 /** Bounds the search for a template's last entry, which has no index of its own. */
 const TEMPLATE_HISTORY_DAY_COUNT = 366;
@@ -37,17 +38,12 @@ function chooseClientId(database: Database, requestedId: string | null): string 
   );
 }
 
-export function getDefaultTemplate(
-  database: Database,
-  clientId: string,
-  needsHours: boolean,
-): Template | undefined {
-  const defaultTemplateId = getClient(database, clientId)?.defaultTemplateId ?? null;
-  return chooseTemplate(listTemplates(database, clientId), defaultTemplateId, needsHours);
-}
-
 /** The mode, times and break of the template's last entry. */
-export function getLastTimes(database: Database, template: Template, today: IsoDate): EntryTimes {
+export function getLastTimes(
+  database: Database,
+  template: TemplateOption,
+  today: IsoDate,
+): EntryTimes {
   const [lastEntry] = listEntriesInPeriod(database, {
     clientId: template.clientId,
     templateId: template.id,
@@ -65,7 +61,7 @@ export function getNewEntryValues(
   today: IsoDate,
 ): EntryFormValues {
   const clientId = chooseClientId(database, requestedId);
-  const template = clientId ? getDefaultTemplate(database, clientId, !!timerRange) : undefined;
+  const template = getDefaultOption(database, clientId, { needsHours: !!timerRange });
   const fields = {
     clientId,
     category,

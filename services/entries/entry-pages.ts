@@ -58,7 +58,8 @@ export function refreshVisiblePages(
   visibleIndex: number,
 ): LoadedPages {
   const { clientId } = loaded;
-  const staleIndexes = [visibleIndex - 1, visibleIndex, visibleIndex + 1].filter(
+  const centerIndex = Math.min(visibleIndex, loaded.pages.length - 1);
+  const staleIndexes = [centerIndex - 1, centerIndex, centerIndex + 1].filter(
     (index) => (loaded.pages[index]?.revision ?? revision) !== revision,
   );
   if (staleIndexes.length === 0) return loaded;

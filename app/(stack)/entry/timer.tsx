@@ -1,0 +1,1 @@
+export { TimerEntryScreen as default } from '@/components/entries/TimerEntryScreen';

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+
+interface ConceptNoticeProps {
+  conceptId: string;
+  /** Whether saving takes the entry out of the concept. */
+  isLeaving: boolean;
+}
+
+export function ConceptNotice({ conceptId, isLeaving }: ConceptNoticeProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Notice
+      tone={isLeaving ? 'warning' : 'info'}
+      message={t(isLeaving ? 'entries.editor.leavesConcept' : 'entries.editor.inConcept')}
+      action={{
+        label: t('entries.editor.openConcept'),
+        onPress: () => router.push(`/concept/${conceptId}`),
+      }}
+    />
+  );
+}

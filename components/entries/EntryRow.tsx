@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BadgeProps } from '@/components/ui/Badge';
+import { DateTile } from '@/components/ui/DateTile';
+import { joinLabels } from '@/components/ui/join-labels';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatDate } from '@/domain/dates';
+import { getEntryRange } from '@/domain/entries/entry-range';
+import { calculateLineCents, formatEuro } from '@/domain/money';
+import { endsNextDay } from '@/domain/time-range';
+import { formatQuantityWithUnit } from '@/locales/format';
+import { formatEntryTitle, joinDetails } from '@/locales/format-entry';
+import type { EntryStatus, ListedEntry } from '@/types/entry';
+
+interface EntryRowProps {
+  entry: ListedEntry;
+  isSelected: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+const STATUS_TONES: Record<EntryStatus, BadgeProps['tone']> = {
+  open: 'warning',
+  concept: 'info',
+  invoiced: 'success',
+  nonBillable: 'neutral',
+};
+
+export function EntryRow({ entry, ...rowProps }: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { date, status, category, quantityHundredths, unit, priceCents } = entry;
+  const range = getEntryRange(entry);
+  const title = formatEntryTitle(entry);
+  const subtitle = joinDetails(
+    entry.templateName,
+    formatQuantityWithUnit(quantityHundredths, unit),
+    range && endsNextDay(range) && t('entries.nextDay'),
+  );
+  const amount = category
+    ? undefined
+    : formatEuro(calculateLineCents(quantityHundredths, priceCents));
+  const statusLabel = t(`entries.status.${status}`);
+
+  return (
+    <ListRow
+      leading={<DateTile date={date} />}
+      title={title}
+      subtitle={subtitle}
+      amount={amount}
+      badge={{ label: statusLabel, tone: STATUS_TONES[status] }}
+      accessibilityLabel={joinLabels(title, subtitle, amount, statusLabel, formatDate(date))}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { useQuickActions } from '@/hooks/entries/use-quick-actions';
+
+/** A component of its own, because the hook renders its caller again after every commit. */
+export function QuickActionHandler(): null {
+  useQuickActions();
+  return null;
+}

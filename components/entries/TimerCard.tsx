@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { formatTimestamp, getClockTime, getToday } from '@/domain/dates';
+import { formatElapsedTime, type RunningTimer } from '@/domain/entries/timer';
+import { useElapsedSeconds, useTimerActions } from '@/hooks/entries/use-timer';
+import { useSplitView } from '@/hooks/use-split-view';
+import { useToday } from '@/hooks/use-today';
+
+interface TimerCardProps {
+  timer: RunningTimer;
+}
+
+export function TimerCard({ timer }: TimerCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { openDetail } = useSplitView();
+  const { stop, discard } = useTimerActions();
+  const elapsedSeconds = useElapsedSeconds(timer.startedAt);
+  const startInstant = new Date(timer.startedAt);
+  const hasStartedToday = getToday(startInstant) === useToday();
+  const time = hasStartedToday ? getClockTime(startInstant) : formatTimestamp(timer.startedAt);
+
+  return (
+    <Card className="flex-row flex-wrap items-center gap-3 px-3.5 py-3">
+      <IconTile icon="stopwatch-outline" variant="accent" />
+      <View accessible role="timer" className="min-w-20 flex-1">
+        <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
+          {formatElapsedTime(elapsedSeconds)}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {t('entries.timer.runningSince', { time })}
+        </Text>
+      </View>
+      <View className="ml-auto flex-row items-center gap-1">
+        <IconButton
+          variant="ghost"
+          icon="trash-outline"
+          accessibilityLabel={t('entries.timer.discard')}
+          onPress={() => discard(timer)}
+        />
+        <Button
+          size="small"
+          label={t('entries.timer.stop')}
+          accessibilityLabel={t('entries.timer.stopLabel')}
+          onPress={() => stop(timer, () => openDetail('timer', '/entry/timer'))}
+        />
+      </View>
+    </Card>
+  );
+}
