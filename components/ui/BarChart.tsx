@@ -30,7 +30,7 @@ export function BarChart({
       accessible
       role="img"
       aria-label={accessibilityLabel}
-      className="-mx-3"
+      className="-mx-3 -mb-3"
       style={{ height }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >

@@ -68,7 +68,7 @@ export function Overlay({
             role="dialog"
             aria-label={accessibilityLabel}
             onAccessibilityEscape={onClose}
-            className={`shrink grow overflow-hidden bg-background ${isCentered ? 'rounded-[24px]' : 'rounded-t-[24px]'}`}
+            className={`shrink grow overflow-hidden bg-background ${isCentered ? 'rounded-[24px] border border-divider' : 'rounded-t-[24px]'}`}
           >
             {children}
           </View>

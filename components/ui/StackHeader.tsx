@@ -43,7 +43,7 @@ export function StackHeader({
         role="heading"
         variant="section"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.5}
         className="flex-1 text-center"
       >
         {title}

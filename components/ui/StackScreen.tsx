@@ -47,7 +47,7 @@ export function StackScreen({
       {!!footer && (
         <KeyboardStickyView offset={{ opened: hiddenPadding }}>
           <View
-            className="bg-surface"
+            className="border-t border-divider bg-surface"
             style={{ ...SHADOWS.footer, paddingBottom: footerPadding }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >

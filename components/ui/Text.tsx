@@ -40,19 +40,24 @@ const getTextClasses = cva('', {
 });
 
 type TextVariants = VariantProps<typeof getTextClasses>;
+type TextVariant = NonNullable<TextVariants['variant']>;
 export type TextTone = NonNullable<TextVariants['tone']>;
 
 interface TextProps extends NativeTextProps {
-  variant?: NonNullable<TextVariants['variant']>;
+  variant?: TextVariant;
   tone?: TextTone;
   /** Gives all digits one width, so that amounts line up. */
   isTabular?: boolean;
 }
 
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
-const MAX_FONT_SCALE = 2;
+const DEFAULT_MAX_FONT_SCALE = 2;
 /** Display sizes are large already, and must fit a word or an amount in 320 points. */
-const MAX_DISPLAY_FONT_SCALE = 1.3;
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.3,
+  amount: 1.3,
+  heading: 1.6,
+};
 
 export function Text({
   variant = 'body',
@@ -62,13 +67,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const isDisplaySize = variant === 'title' || variant === 'amount' || variant === 'heading';
-
   return (
     <NativeText
       className={mergeClasses(getTextClasses({ variant, tone }), className)}
       style={[isTabular && TABULAR_FIGURES, style]}
-      maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       {...props}
     />
   );

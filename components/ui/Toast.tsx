@@ -49,7 +49,7 @@ export function Toast({ message, tone = 'success', onUndo, onDismiss }: ToastPro
           className={`flex-row flex-wrap items-center justify-end gap-x-4 rounded-2xl px-4 py-1 ${isFailure ? 'bg-danger-fill' : 'bg-primary'}`}
           style={SHADOWS.floating}
         >
-          <View className="min-h-11 w-36 grow flex-row items-center gap-2.5 py-2">
+          <View className="min-h-11 w-28 grow flex-row items-center gap-2.5 py-2">
             <Icon
               name={isFailure ? 'alert-circle' : 'checkmark-circle'}
               size={20}
