@@ -38,7 +38,7 @@ function selectBillableEntries(database: Database, condition: SQL | undefined): 
 }
 
 // Sorted here, because an ORDER BY makes SQLite prefer the index over all of a client's entries.
-function compareChronologically(left: TimeEntry, right: TimeEntry): number {
+export function compareChronologically(left: TimeEntry, right: TimeEntry): number {
   const getKey = (entry: TimeEntry): string => `${entry.date} ${entry.start ?? '~'} ${entry.id}`;
   return getKey(left) < getKey(right) ? -1 : 1;
 }

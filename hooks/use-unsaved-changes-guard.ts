@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useContext, useEffect, useRef } from 'react';
+import { useCallback, useContext, useEffect, useEffectEvent, useRef } from 'react';
 
-import { DetailPaneContext } from '@/context/split-view-context';
+import { DetailPaneContext, type LeaveGuard } from '@/context/split-view-context';
 
 import { useCloseScreen } from './use-close-screen';
 import { useConfirmDiscard } from './use-confirm-discard';
@@ -13,26 +13,37 @@ interface UnsavedChangesGuard {
   closeWithoutAsking: () => void;
 }
 
-/** While `isDirty`, asks before the screen is closed, swiped away or replaced in its pane. */
-export function useUnsavedChangesGuard(isDirty: boolean): UnsavedChangesGuard {
+/**
+ * While `isDirty`, asks before the screen is closed, swiped away or replaced in its pane.
+ * `confirmLeave` replaces the default question, which only offers to discard.
+ */
+export function useUnsavedChangesGuard(
+  isDirty: boolean,
+  confirmLeave?: LeaveGuard,
+): UnsavedChangesGuard {
   const navigation = useNavigation();
   const setLeaveGuard = useContext(DetailPaneContext)?.setLeaveGuard;
   const closeScreen = useCloseScreen();
   const confirmDiscard = useConfirmDiscard();
   const isLeaveAllowed = useRef(false);
 
+  async function canLeave(): Promise<boolean> {
+    return isLeaveAllowed.current || (confirmLeave ?? confirmDiscard)();
+  }
+  const canLeavePane = useEffectEvent(canLeave);
+
   usePreventRemove(isDirty && !setLeaveGuard, async ({ data }) => {
-    if (isLeaveAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (await canLeave()) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
     if (!isDirty) return;
-    setLeaveGuard?.(async () => isLeaveAllowed.current || confirmDiscard());
+    setLeaveGuard?.(() => canLeavePane());
     return () => {
       setLeaveGuard?.(null);
       isLeaveAllowed.current = false;
     };
-  }, [isDirty, setLeaveGuard, confirmDiscard]);
+  }, [isDirty, setLeaveGuard]);
 
   const allowLeave = useCallback(() => {
     isLeaveAllowed.current = true;

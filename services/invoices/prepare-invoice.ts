@@ -9,6 +9,7 @@ import { buildInvoiceContent } from '@/domain/invoice/content';
 import { findInvoiceProblems, type InvoiceProblem } from '@/domain/invoice/problems';
 import { getActiveLogoHash } from '@/services/pro/pro-status';
 import type { Database } from '@/types/database';
+import type { BillableEntry } from '@/types/entry';
 import type { InvoiceContent, InvoiceDraft } from '@/types/invoice';
 
 export interface PreparedInvoice {
@@ -18,17 +19,16 @@ export interface PreparedInvoice {
   droppedEntryCount: number;
 }
 
-/** Returns the invoice that `draft` would become now, or `undefined` if its client is unknown. */
-export function prepareInvoice(
+/** Like `prepareInvoice`, for a caller that has already loaded the draft's billable `entries`. */
+export function prepareInvoiceFromEntries(
   database: Database,
   draft: InvoiceDraft,
+  entries: BillableEntry[],
   now: Date,
 ): PreparedInvoice | undefined {
   const client = getClient(database, draft.clientId);
   if (!client) return undefined;
 
-  const entryIds = draft.entries.map((entry) => entry.entryId);
-  const entries = listUnbilledEntries(database, client.id, entryIds);
   const content = buildInvoiceContent({
     draft,
     profile: getProfile(database) ?? EMPTY_PROFILE,
@@ -43,6 +43,17 @@ export function prepareInvoice(
     problems: findInvoiceProblems(content, {
       isNumberTaken: isNumberTaken(database, content.year, content.sequence),
     }),
-    droppedEntryCount: entryIds.length - entries.length,
+    droppedEntryCount: draft.entries.length - entries.length,
   };
+}
+
+/** Returns the invoice that `draft` would become now, or `undefined` if its client is unknown. */
+export function prepareInvoice(
+  database: Database,
+  draft: InvoiceDraft,
+  now: Date,
+): PreparedInvoice | undefined {
+  const entryIds = draft.entries.map((entry) => entry.entryId);
+  const entries = listUnbilledEntries(database, draft.clientId, entryIds);
+  return prepareInvoiceFromEntries(database, draft, entries, now);
 }
