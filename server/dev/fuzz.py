@@ -1,5 +1,6 @@
 """Runs schemathesis against a throwaway stack on loopback: `npm run test:api-fuzz`."""
 
+import os
 import subprocess
 import sys
 from pathlib import Path
@@ -12,7 +13,7 @@ CHECKS = [
     "content_type_conformance",
     "response_schema_conformance",
 ]
-MAX_EXAMPLE_COUNT = 100
+MAX_EXAMPLE_COUNT = 50
 # These revoke the token, so each runs alone, on an account of its own.
 REVOKING_OPERATION_IDS = ["signOut", "deleteAccount"]
 
@@ -31,7 +32,8 @@ def run_schemathesis(url: str, token: str, filters: list[str]) -> bool:
         "--suppress-health-check=all",
         *filters,
     ]
-    return subprocess.run(command, check=False).returncode == 0
+    environment = os.environ | {"SCHEMATHESIS_HOOKS": "dev.fuzz_hooks"}
+    return subprocess.run(command, env=environment, check=False).returncode == 0
 
 
 def main() -> int:

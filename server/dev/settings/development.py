@@ -28,6 +28,6 @@ BILLING_VERIFIERS = {
     "google": "dev.fake_verifier.FakeVerifier",
 }
 
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
