@@ -37,9 +37,8 @@ export const sync = {
     summary: 'Het document voor {{client}} heeft een nieuw nummer nodig.',
     message:
       'Op een ander apparaat is dit nummer ook verstuurd. Elk nummer mag maar één keer voorkomen, dus dit document krijgt een nieuw nummer. Verder blijft alles gelijk.',
-    oldNumber: 'Was',
-    newNumber: 'Wordt',
-    document: 'Dit document',
+    oldNumber: 'in plaats van {{number}}',
+    newNumber: 'Nieuw nummer',
     hint: 'Op de nieuwe pdf staat dat die nummer {{number}} vervangt. Stuur hem daarna naar {{client}}.',
     creditNoteHint: 'De creditnota verwijst daarna ook naar het nieuwe nummer.',
     confirm: 'Nummer wijzigen en delen',
@@ -61,7 +60,6 @@ export const sync = {
     summary: 'Factuur {{first}} en {{second}} overlappen.',
     message:
       'Op twee apparaten zijn dezelfde uren gefactureerd. Beide facturen zijn bewaard. Crediteer er één, zodat {{client}} niet dubbel betaalt.',
-    invoices: 'Facturen',
     entries: 'Op beide facturen',
     hint: 'Staan er ook andere uren op die factuur? Kies dan na het crediteren Opnieuw factureren.',
     credit: 'Crediteer {{number}}',
@@ -71,7 +69,6 @@ export const sync = {
     summary: 'Factuur {{number}} heeft twee creditnota’s.',
     message:
       'Op twee apparaten is een creditnota gemaakt voor factuur {{number}}. Beide zijn bewaard, dus {{client}} krijgt nu {{amount}} te veel terug.',
-    documents: 'Documenten',
     hint: 'Een correctiefactuur heft creditnota {{creditNumber}} op. Je ziet hem eerst als concept.',
     correct: 'Correctiefactuur maken',
     conceptNote:
@@ -82,8 +79,6 @@ export const sync = {
     summary: 'Factuur {{number}} wijkt af van je uren.',
     message:
       'Deze uren zijn aangepast of verwijderd, terwijl een ander apparaat ze factureerde. Factuur {{number}} is niet veranderd.',
-    invoice: 'Factuur',
-    changes: 'Verschillen',
     billed: 'Op de factuur',
     current: 'Nu in je uren',
     deleted: 'Verwijderd',

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { Notice } from '@/components/ui/Notice';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { Text } from '@/components/ui/Text';
+import type { SyncNotice } from '@/types/sync';
+
+import { describeNotice } from './describe-notice';
+
+interface NoticeLayoutProps {
+  notice: SyncNotice;
+  /** What happened. */
+  message: string;
+  /** What to do about it. */
+  hint?: string;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+export function NoticeLayout({
+  notice,
+  message,
+  hint,
+  footer,
+  children,
+}: NoticeLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const { icon, title } = describeNotice(notice);
+
+  return (
+    <StackScreen title={t('sync.noticeTitle')} footer={footer}>
+      <View className="gap-2 px-1 pb-1">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon={icon} variant="accent" />
+          <Text role="heading" variant="heading" className="flex-1">
+            {title}
+          </Text>
+        </View>
+        <Text tone="secondary">{message}</Text>
+      </View>
+      {children}
+      {!!hint && <Notice message={hint} />}
+    </StackScreen>
+  );
+}
