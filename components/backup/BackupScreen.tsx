@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExplanationRow } from '@/components/more/ExplanationRow';
+import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -44,15 +45,7 @@ export function BackupScreen(): ReactNode {
       );
     }
     return (
-      <>
-        <Button icon="share-outline" label={t('backup.create')} onPress={creation.createBackup} />
-        <Button
-          variant="secondary"
-          icon="folder-open-outline"
-          label={t('backup.restore')}
-          onPress={restoration.pickBackup}
-        />
-      </>
+      <Button icon="share-outline" label={t('backup.create')} onPress={creation.createBackup} />
     );
   }
 
@@ -68,6 +61,14 @@ export function BackupScreen(): ReactNode {
             message={t(`backup.${key}.message`)}
           />
         ))}
+      </RowGroup>
+      <RowGroup>
+        <ActionRow
+          icon="folder-open-outline"
+          label={t('backup.restore')}
+          isBusy={creation.isCreating || restoration.progress !== null}
+          onPress={restoration.pickBackup}
+        />
       </RowGroup>
       {restoration.summary && (
         <RestoreSheet

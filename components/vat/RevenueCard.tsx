@@ -24,7 +24,7 @@ export function RevenueCard({ overview: { quarters, total } }: RevenueCardProps)
   const values = bars.map(({ label, value }) => `${label} ${formatEuro(value)}`).join(', ');
 
   return (
-    <Card className="gap-1 pb-1">
+    <Card className="gap-1 pb-3">
       <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-1">
         <View
           accessible

@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 
 import { getProfile } from '@/db/profile';
-import { getPeriod } from '@/domain/dates';
+import { getPeriod, getYear } from '@/domain/dates';
 import type { VatOverview } from '@/domain/vat-overview';
 import { useQuery } from '@/hooks/use-query';
+import { useToday } from '@/hooks/use-today';
 import { useYearChoice, type YearChoice } from '@/hooks/use-year-choice';
 import { getSmallBusinessRevenueCents } from '@/services/vat/small-business-limit';
 import { getVatOverview, listInvoiceYears } from '@/services/vat/vat-overview';
@@ -11,14 +12,19 @@ import type { Database } from '@/types/database';
 
 interface YearOverview {
   overview: VatOverview;
-  /** `null` unless the profile is under the KOR. */
+  /** `null` for a year outside the KOR. */
   smallBusinessRevenueCents: number | null;
 }
 
-function getYearOverview(database: Database, year: number): YearOverview {
-  const isSmallBusiness = getProfile(database)?.vatStatus === 'smallBusiness';
+function getYearOverview(database: Database, year: number, currentYear: number): YearOverview {
+  const overview = getVatOverview(database, getPeriod(year));
+  // The profile has only today's status, so an earlier year goes by its invoices.
+  const isSmallBusiness =
+    year < currentYear
+      ? overview.total.zeroRates.some(({ reason }) => reason === 'smallBusiness')
+      : getProfile(database)?.vatStatus === 'smallBusiness';
   return {
-    overview: getVatOverview(database, getPeriod(year)),
+    overview,
     smallBusinessRevenueCents: isSmallBusiness
       ? getSmallBusinessRevenueCents(database, year)
       : null,
@@ -28,6 +34,9 @@ function getYearOverview(database: Database, year: number): YearOverview {
 export function useVatOverview(): YearChoice & YearOverview {
   const yearChoice = useYearChoice(listInvoiceYears);
   const { year } = yearChoice;
-  const yearOverview = useQuery(useCallback((database) => getYearOverview(database, year), [year]));
+  const currentYear = getYear(useToday());
+  const yearOverview = useQuery(
+    useCallback((database) => getYearOverview(database, year, currentYear), [year, currentYear]),
+  );
   return { ...yearChoice, ...yearOverview };
 }

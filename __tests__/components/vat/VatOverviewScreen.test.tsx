@@ -75,6 +75,16 @@ test('shows no KOR limit to a standard profile', async () => {
   expect(screen.queryByText('Kleineondernemersregeling')).toBeNull();
 });
 
+test('shows no KOR limit for a year before the profile joined', async () => {
+  const dependencies = await createTestDependencies();
+  addProfile(dependencies);
+  addInvoice(dependencies, addClient(dependencies), { invoiceDate: '2025-06-01' });
+  addProfile(dependencies, { vatStatus: 'smallBusiness' });
+  await renderApp({ dependencies, url: '/vat-overview' });
+
+  expect(screen.queryByText('Kleineondernemersregeling')).toBeNull();
+});
+
 test('shares the overview as a PDF', async () => {
   const { shareSheet } = await renderOverview();
 
