@@ -1,9 +1,10 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Database } from '@/types/database';
 import type { TimeEntry } from '@/types/records';
 
 import { entryColumns } from './entries';
+import { totalAmountCents } from './entry-totals';
 import { concepts, entries, invoices } from './schema';
 
 /** Whether an entry, a concept or an invoice refers to the client. */
@@ -37,13 +38,10 @@ export function listUninvoicedEntries(database: Database, clientId: string): Tim
     .all();
 }
 
-/** Sums each client's open entries excluding VAT, rounding each entry as its invoice line would. */
+/** Sums each client's open entries excluding VAT. */
 export function getOpenCentsByClientId(database: Database): Map<string | null, number> {
   const rows = database
-    .select({
-      clientId: entries.clientId,
-      openCents: sql<number>`sum((${entries.quantityHundredths} * ${entries.priceCents} + 50) / 100)`,
-    })
+    .select({ clientId: entries.clientId, openCents: totalAmountCents })
     .from(entries)
     .where(and(eq(entries.deleted, false), eq(entries.status, 'open')))
     .groupBy(entries.clientId)

@@ -8,18 +8,20 @@ import type { EntryStatus, EntryTotals } from '@/types/entry';
 import { matchLiveEntries } from './entry-list';
 import { entries, entryLinks } from './schema';
 
+/** Integer division. It equals calculateLineCents, because an entry is never negative. */
+export const totalAmountCents = sql<number>`total((${entries.quantityHundredths} * ${entries.priceCents} + 50) / 100)`;
+
 export function sumEntriesWithStatus(
   database: Database,
   status: EntryStatus,
   clientId: string | null,
 ): EntryTotals & { entryCount: number } {
-  const { unit, quantityHundredths, priceCents } = entries;
+  const { unit, quantityHundredths } = entries;
   const totals = database
     .select({
       entryCount: count(),
       hourHundredths: sql<number>`total(${quantityHundredths}) filter (where ${unit} = 'hour')`,
-      // Integer division. It equals calculateLineCents, because an entry is never negative.
-      amountCents: sql<number>`total((${quantityHundredths} * ${priceCents} + 50) / 100)`,
+      amountCents: totalAmountCents,
     })
     .from(entries)
     .where(and(matchLiveEntries(clientId), eq(entries.status, status)))

@@ -23,6 +23,7 @@ import { TemplateSection } from './TemplateSection';
 interface ClientEditorProps {
   /** Without it, the editor creates a client. */
   client?: Client;
+  /** The field that an invoice is missing. The editor then omits templates and archiving. */
   focusField?: RequiredClientField;
   /** The ClientPickerRow that waits for the new client. */
   pickerId?: string;
@@ -74,14 +75,16 @@ export function ClientEditor({ client, focusField, pickerId }: ClientEditorProps
           autoComplete="off"
         />
       )}
-      <TemplateSection
-        state={templateState}
-        defaultVatRate={defaultVatRate}
-        isBusinessAbroad={isBusinessAbroad(values)}
-      />
+      {!focusField && (
+        <TemplateSection
+          state={templateState}
+          defaultVatRate={defaultVatRate}
+          isBusinessAbroad={isBusinessAbroad(values)}
+        />
+      )}
       <ClientDetailFields control={control} />
       <ClientInvoicingFields control={control} />
-      {client && <ClientRemovalRow client={client} onDeleted={closeWithoutAsking} />}
+      {client && !focusField && <ClientRemovalRow client={client} onDeleted={closeWithoutAsking} />}
     </StackScreen>
   );
 }

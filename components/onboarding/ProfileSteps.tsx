@@ -36,6 +36,7 @@ export function ProfileSteps({ form, onBack, onSkip }: ProfileStepsProps): React
   const saveProfile = useSaveProfile();
   const [step, setStep] = useState<Step>('business');
   const { control, handleSubmit } = form;
+  const { isDirty } = form.formState;
   const stepIndex = STEPS.indexOf(step);
   const previousStep = STEPS[stepIndex - 1];
   const nextStep = STEPS[stepIndex + 1];
@@ -51,7 +52,8 @@ export function ProfileSteps({ form, onBack, onSkip }: ProfileStepsProps): React
 
   async function handleValid(fields: ProfileFormOutput): Promise<void> {
     if (nextStep) setStep(nextStep);
-    else await saveProfile(fields);
+    else if (isDirty) await saveProfile(fields);
+    else await onSkip();
   }
 
   // After going back, a later step can hold an error, which must not block this one.
@@ -84,7 +86,7 @@ export function ProfileSteps({ form, onBack, onSkip }: ProfileStepsProps): React
       {step === 'business' && <BusinessFields control={control} isLastGroup />}
       {step === 'registration' && <RegistrationFields control={control} isLastGroup />}
       {step === 'payment' && <PaymentFields control={control} />}
-      <Button variant="ghost" label={t('profile.onboarding.skip')} onPress={onSkip} />
+      <Button variant="ghost" label={t('profile.onboarding.skipAll')} onPress={onSkip} />
     </StackScreen>
   );
 }

@@ -29,7 +29,7 @@ export const profile = {
   missing: {
     title: 'Nog nodig om een factuur te versturen',
     fieldError: 'Nodig voor je factuur.',
-    complete: 'Alles wat op je facturen moet staan, is ingevuld.',
+    complete: 'Alles voor je factuur is ingevuld.',
     names: {
       tradeName: 'handelsnaam',
       name: 'naam',
@@ -65,7 +65,7 @@ export const profile = {
   },
   onboarding: {
     title: 'Welkom bij Notuur',
-    tagline: 'Van gewerkte uren naar een factuur, in drie tikken.',
+    tagline: 'Van uren naar factuur in drie tikken.',
     features: {
       hours: { title: 'Schrijf je uren', description: 'Ook nachtdiensten en kilometers.' },
       invoices: {
@@ -76,6 +76,7 @@ export const profile = {
     },
     start: 'Aan de slag',
     skip: 'Overslaan',
+    skipAll: 'Alle stappen overslaan',
     existingUser: 'Ik gebruik Notuur al',
     existingUserTitle: 'Haal je gegevens terug',
     restore: {
