@@ -1,5 +1,4 @@
 export const settings = {
-  title: 'Meer',
   placeholder: {
     title: 'Kies een onderdeel',
     message: 'Je bedrijfsgegevens, overzichten en instellingen openen hier.',
@@ -58,11 +57,11 @@ export const settings = {
     warning:
       'Je uren, klanten, facturen, bedrijfsgegevens, logo’s en PDF’s verdwijnen van dit apparaat.',
     backupTitle: 'Maak eerst een back-up',
-    backupMessage: 'Je moet je facturen zeven jaar bewaren.',
+    backupMessage: 'Je moet je facturen zeven jaar bewaren. {{lastBackupText}}.',
     accountTitle: 'Je account blijft bestaan',
     account:
       'Je wordt uitgelogd. Wat al is gesynchroniseerd, blijft op de server en op je andere apparaten staan.',
-    accountAction: 'Naar je account',
+    accountAction: 'Ook je account verwijderen',
     subscription: 'Je Pro-abonnement loopt door. Opzeggen doe je in de App Store of Google Play.',
     confirmationWord: 'VERWIJDER',
     confirmationLabel: 'Typ VERWIJDER om te bevestigen',

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/ui/RowGroup';
+import { formatDate, getToday } from '@/domain/dates';
+import { useProStatus } from '@/hooks/pro/use-pro-status';
+import { useAccountState } from '@/hooks/sync/use-account-state';
+
+import { MoreRow } from './MoreRow';
+
+export function ProRows(): ReactNode {
+  const { t } = useTranslation();
+  const { isPro, proUntil } = useProStatus();
+  const account = useAccountState();
+
+  function getAccountSubtitle(): string {
+    if (account.status === 'signedOut') return t('settings.account.subtitle');
+    return account.status === 'expired' ? t('settings.account.expired') : account.email;
+  }
+
+  return (
+    <RowGroup>
+      <MoreRow
+        name="logo"
+        target={isPro ? 'logo' : 'pro'}
+        icon="image"
+        title={t('settings.logo.title')}
+        subtitle={t('settings.logo.subtitle')}
+        isLocked={!isPro}
+      />
+      {/* It opens without Pro too: signing in, signing out and deleting an account are free. */}
+      <MoreRow
+        name="account"
+        icon="sync"
+        title={t('settings.account.title')}
+        subtitle={getAccountSubtitle()}
+        isLocked={!isPro}
+      />
+      <MoreRow
+        name="pro"
+        icon="star"
+        title={t('settings.pro.title')}
+        subtitle={
+          isPro && proUntil
+            ? t('settings.pro.active', { date: formatDate(getToday(new Date(proUntil))) })
+            : t('settings.pro.subtitle')
+        }
+      />
+    </RowGroup>
+  );
+}

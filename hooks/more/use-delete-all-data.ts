@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDependencies } from '@/context/DependenciesProvider';
+import { useSignOut } from '@/hooks/sync/use-sign-out';
+import { useToast } from '@/hooks/use-toast';
+import { deleteAllData } from '@/services/data/delete-all-data';
+import { refreshStoreStatus } from '@/services/pro/refresh-store-status';
+import { setEntryFilter } from '@/store/entry-filter-store';
+import { clearSelections } from '@/store/selection-store';
+
+interface DataDeletion {
+  deleteData: () => Promise<void>;
+  isDeleting: boolean;
+}
+
+/** Without settings and a profile, the tabs' layout returns to onboarding by itself. */
+export function useDeleteAllData(): DataDeletion {
+  const { t } = useTranslation();
+  const dependencies = useDependencies();
+  const signOut = useSignOut();
+  const { showToast } = useToast();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function deleteData(): Promise<void> {
+    setIsDeleting(true);
+    try {
+      await signOut();
+      deleteAllData(dependencies);
+      clearSelections();
+      setEntryFilter(null);
+      // The subscription outlives the data. If the store is unreachable, the next launch asks again.
+      refreshStoreStatus(dependencies).catch(() => undefined);
+    } catch {
+      showToast({ message: t('settings.deleteData.failed'), tone: 'danger' });
+    } finally {
+      setIsDeleting(false);
+    }
+  }
+
+  return { deleteData, isDeleting };
+}
