@@ -48,3 +48,14 @@ export function findInvoiceProblems(
   if (clientFields.length > 0) problems.push({ type: 'missingClientFields', fields: clientFields });
   return problems;
 }
+
+/** The problems of the lines as a whole, rather than of one field. */
+export const TOTAL_PROBLEM_TYPES = ['noLines', 'tooManyLines', 'totalTooLarge'] as const;
+
+/** Returns the first of `types` that occurs in `problems`. */
+export function findProblem<Type extends InvoiceProblem['type']>(
+  problems: InvoiceProblem[],
+  types: readonly Type[],
+): Type | undefined {
+  return types.find((type) => problems.some((problem) => problem.type === type));
+}

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { setEntryVatRate } from '@/domain/invoice/entry-selection';
+import type { EditSelection } from '@/hooks/invoice-editor/use-draft';
+import { GUTTER } from '@/theme/layout';
+import type { BillableEntry } from '@/types/entry';
+import type { ConceptEntry } from '@/types/invoice';
+import type { VatRate } from '@/types/records';
+
+import { EntryListHeading } from './EntryListHeading';
+import { EntryVatSheet } from './EntryVatSheet';
+import { SelectableEntryRow } from './SelectableEntryRow';
+
+interface EntryListProps {
+  entries: BillableEntry[];
+  selectedEntries: ConceptEntry[];
+  canChargeVat: boolean;
+  editSelection: EditSelection;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+// FlashList would keep the first row in place, and so push a new notice off the top.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+export function EntryList(props: EntryListProps): ReactNode {
+  const { entries, selectedEntries, canChargeVat, editSelection, header, footer } = props;
+  const [vatEntry, setVatEntry] = useState<BillableEntry | null>(null);
+  const chosenRates = useMemo(
+    () => new Map(selectedEntries.map((entry) => [entry.entryId, entry.vatRate])),
+    [selectedEntries],
+  );
+
+  function getVatRate(entry: BillableEntry): VatRate {
+    return chosenRates.get(entry.id) ?? entry.vatRate;
+  }
+
+  function handleVatChange(vatRate: VatRate, isForAll: boolean): void {
+    const ratedEntries = entries.filter(
+      ({ id }) => id === vatEntry?.id || (isForAll && chosenRates.has(id)),
+    );
+    editSelection((selection) => setEntryVatRate(selection, ratedEntries, vatRate));
+  }
+
+  return (
+    <View className="w-full max-w-readable flex-1 self-center">
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3">
+            {header}
+            <EntryListHeading
+              entries={entries}
+              selectedIds={chosenRates}
+              editSelection={editSelection}
+            />
+          </View>
+        }
+        ListFooterComponent={<View className={entries.length > 0 ? 'pt-3' : ''}>{footer}</View>}
+        renderItem={({ item, index }) => (
+          <SelectableEntryRow
+            entry={item}
+            isSelected={chosenRates.has(item.id)}
+            vatRate={canChargeVat ? getVatRate(item) : null}
+            isFirst={index === 0}
+            isLast={index === entries.length - 1}
+            editSelection={editSelection}
+            onEditVat={setVatEntry}
+          />
+        )}
+      />
+      {vatEntry && (
+        <EntryVatSheet
+          vatRate={getVatRate(vatEntry)}
+          canApplyToAll={chosenRates.size > 1}
+          onChange={handleVatChange}
+          onClose={() => setVatEntry(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER } });

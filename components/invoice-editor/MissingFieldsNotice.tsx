@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import type { MissingFieldsProblem } from '@/hooks/invoice-editor/missing-fields';
+
+interface MissingFieldsNoticeProps {
+  problem: MissingFieldsProblem;
+  onPress: () => unknown;
+}
+
+export function MissingFieldsNotice({ problem, onPress }: MissingFieldsNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const party = problem.type === 'missingProfileFields' ? 'profile' : 'client';
+  const fieldNames = problem.fields.map((field) => t(`invoiceEditor.missingFields.names.${field}`));
+
+  return (
+    <Notice
+      tone="warning"
+      title={t(`invoiceEditor.missingFields.${party}Title`)}
+      message={t('invoiceEditor.missingFields.message', { fields: fieldNames.join(', ') })}
+      action={{ label: t(`invoiceEditor.missingFields.${party}Action`), onPress }}
+    />
+  );
+}

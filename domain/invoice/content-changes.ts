@@ -1,0 +1,21 @@
+import type { InvoiceContent } from '@/types/invoice';
+
+const CONTENT_CHANGES = ['number', 'lines', 'total', 'profile', 'client'] as const;
+export type ContentChange = (typeof CONTENT_CHANGES)[number];
+
+const PART_GETTERS: Record<ContentChange, (content: InvoiceContent) => unknown> = {
+  number: (content) => content.number,
+  lines: (content) => content.lines,
+  total: (content) => content.totalCents,
+  profile: (content) => [content.profileSnapshot, content.logoHash],
+  client: (content) => [content.clientSnapshot, content.lineGrouping, content.zeroRateReason],
+};
+
+/** Returns the parts in which two results of the same draft differ. */
+export function findContentChanges(before: InvoiceContent, after: InvoiceContent): ContentChange[] {
+  if (before === after) return [];
+  return CONTENT_CHANGES.filter((change) => {
+    const getPart = PART_GETTERS[change];
+    return JSON.stringify(getPart(before)) !== JSON.stringify(getPart(after));
+  });
+}
