@@ -34,10 +34,20 @@ async function pushBatch(run: SyncRun, batch: TypedRecord[]): Promise<void> {
       storeServerState(database, response);
     });
   } catch (error) {
-    // A proxy may allow less than the server does. One record must not block the queue for that.
-    if (getErrorStatus(error) !== 413 || batch.length > 1) throw error;
-    writeInSession(run, () => applyPushResults(database, batch, [TOO_LARGE_RESULT]));
+    if (getErrorStatus(error) !== 413) throw error;
+    await splitBatch(run, batch);
   }
+}
+
+/** A proxy may accept less than the server does, and that must not block the queue. */
+async function splitBatch(run: SyncRun, batch: TypedRecord[]): Promise<void> {
+  if (batch.length === 1) {
+    writeInSession(run, () => applyPushResults(run.database, batch, [TOO_LARGE_RESULT]));
+    return;
+  }
+  const middleIndex = Math.ceil(batch.length / 2);
+  await pushBatch(run, batch.slice(0, middleIndex));
+  await pushBatch(run, batch.slice(middleIndex));
 }
 
 /** Pushes until the queue holds only refused changes. */

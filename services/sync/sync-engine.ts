@@ -82,7 +82,7 @@ export class SyncEngine {
     this.currentRun = this.executeRun().finally(() => {
       this.currentRun = null;
       // An edit may have been saved after the push.
-      if (this.phase === 'idle') this.handleCommit();
+      if (this.canSync() && this.phase === 'idle') this.handleCommit();
     });
     return this.currentRun;
   }

@@ -69,14 +69,19 @@ test('pushes a rejected record again only after an edit', async () => {
   expect(listPushedRecords(server)).toHaveLength(2);
 });
 
-test('treats a 413 for a single record as its rejection', async () => {
+test('rejects only the record that causes a 413', async () => {
   const { device, server, client } = await createSyncedDevice();
-  addInvoice(device, client);
-  server.handlers['POST /sync/push'] = () => buildErrorResponse(413, 'request_too_large');
+  addEntry(device, client);
+  const record = addInvoice(device, client);
+  server.handlers['POST /sync/push'] = (request) =>
+    JSON.stringify(request.body).length > record.html.length
+      ? buildErrorResponse(413, 'request_too_large')
+      : acceptPush(request);
 
   await runSync(device);
 
-  expect(listNotices(device.database)).toMatchObject([{ kind: 'recordRejected' }]);
+  expect(countPendingChanges(device.database)).toBe(1);
+  expect(listNotices(device.database)).toMatchObject([{ rejected: { record } }]);
 });
 
 test('limits a batch in records', async () => {

@@ -182,3 +182,14 @@ test('lets sending go ahead when the server does not answer', async () => {
 
   expect(onResolved).toHaveBeenCalled();
 });
+
+test('stays stopped when a run ends after the stop', async () => {
+  const { engine, stopEngine, sockets } = await startEngine();
+  const run = engine.syncNow();
+
+  stopEngine();
+  await run;
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(sockets.map((socket) => socket.isClosed)).toEqual([true]);
+});
