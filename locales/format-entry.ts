@@ -22,13 +22,16 @@ export function formatEntryTitle({ category, clientName }: ListedEntry): string 
     : (clientName ?? t('entries.unknownClient'));
 }
 
+/** `22:00–06:30` */
+export function formatTimes({ start, end }: Pick<ListedEntry, 'start' | 'end'>): string {
+  return `${start}–${end}`;
+}
+
 /** `Nachtdienst · 22:00–06:30` or `Consultancy · 8,00 uur`. */
 export function formatEntryWork(entry: ListedEntry): string {
   return joinDetails(
     entry.templateName,
-    entry.start
-      ? `${entry.start}–${entry.end}`
-      : formatQuantityWithUnit(entry.quantityHundredths, entry.unit),
+    entry.start ? formatTimes(entry) : formatQuantityWithUnit(entry.quantityHundredths, entry.unit),
   );
 }
 

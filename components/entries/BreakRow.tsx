@@ -17,7 +17,7 @@ interface BreakRowProps {
   error?: string;
 }
 
-const PRESET_MINUTES = [0, 15, 30, 45, 60];
+const PRESET_MINUTES = [0, 15, 30, 60];
 
 export function BreakRow({ value, onChange, error }: BreakRowProps): ReactNode {
   const { t } = useTranslation();

@@ -25,6 +25,7 @@ export function ClientFilter({ clients, clientId }: ClientFilterProps): ReactNod
         <Chip
           key={id}
           label={name}
+          accessibilityLabel={t('entries.list.filterByClient', { name })}
           icon={archived ? 'archive-outline' : undefined}
           isSelected={id === clientId}
           onPress={() => setEntryFilter(id)}

@@ -30,11 +30,15 @@ export function EntryListScreen(): ReactNode {
     openDetail('new', { pathname: '/entry/new', params: clientId ? { clientId } : {} });
   }
 
+  async function handleStopTimer(): Promise<void> {
+    if (timer) await timerActions.stop(timer, () => openDetail('timer', '/entry/timer'));
+  }
+
   const addAction = { label: t('entries.add'), icon: 'add', onPress: handleAdd } as const;
   const banners = (
     <>
       <SyncNoticeBanner />
-      {timer && <TimerCard timer={timer} />}
+      {timer && <TimerCard timer={timer} onStop={handleStopTimer} />}
     </>
   );
 
@@ -44,13 +48,12 @@ export function EntryListScreen(): ReactNode {
       isScrollable={!hasEntries}
       action={
         <>
-          {!timer && (
-            <IconButton
-              icon="stopwatch-outline"
-              accessibilityLabel={t('entries.timer.start')}
-              onPress={() => timerActions.start(clientId)}
-            />
-          )}
+          <IconButton
+            variant={timer ? 'accent' : 'secondary'}
+            icon={timer ? 'stopwatch' : 'stopwatch-outline'}
+            accessibilityLabel={t(timer ? 'entries.timer.stopRunning' : 'entries.timer.start')}
+            onPress={timer ? handleStopTimer : () => timerActions.start(clientId)}
+          />
           {hasEntries && (
             <IconButton
               icon="repeat"

@@ -16,7 +16,7 @@ interface EntryQuantityFieldsProps {
 
 export function EntryQuantityFields({ form, entryId }: EntryQuantityFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { category, mode } = form.values;
+  const { category, templateId, mode } = form.values;
   const unit = category ? 'hour' : form.values.unit;
 
   return (
@@ -43,7 +43,7 @@ export function EntryQuantityFields({ form, entryId }: EntryQuantityFieldsProps)
           suffix={t(`units.plural.${unit}`)}
           keyboardType="decimal-pad"
           autoComplete="off"
-          selectTextOnFocus
+          autoFocus={entryId === null && (category ?? templateId) !== null}
           isLarge
         />
       )}

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { getEntryRange } from '@/domain/entries/entry-range';
 import { endsNextDay } from '@/domain/time-range';
-import { formatBreak, formatEntryTitle, joinDetails } from '@/locales/format-entry';
+import { formatBreak, formatEntryTitle, formatTimes, joinDetails } from '@/locales/format-entry';
 import type { EntryDetails, ListedEntry } from '@/types/entry';
 
 import { EntryResult } from './EntryResult';
@@ -48,10 +48,7 @@ export function InvoicedEntryScreen({ entry, invoice }: InvoicedEntryScreenProps
         {range && (
           <ValueRow
             label={t('entries.editor.modes.range')}
-            value={joinDetails(
-              `${range.start}–${range.end}`,
-              endsNextDay(range) && t('entries.nextDay'),
-            )}
+            value={joinDetails(formatTimes(range), endsNextDay(range) && t('entries.nextDay'))}
           />
         )}
         {range && (

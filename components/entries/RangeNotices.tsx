@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { formatDateWithWeekday } from '@/domain/dates';
 import { type EntryRange, findClockChange } from '@/domain/entries/entry-range';
 import { useOverlappingEntry } from '@/hooks/entries/use-entry-queries';
-import { formatClockChange, formatEntryTitle } from '@/locales/format-entry';
+import { formatClockChange, formatEntryTitle, formatTimes } from '@/locales/format-entry';
 
 interface RangeNoticesProps {
   range: EntryRange;
@@ -33,8 +33,7 @@ export function RangeNotices({ range, entryId }: RangeNoticesProps): ReactNode {
           message={t('entries.editor.overlapMessage', {
             name: formatEntryTitle(overlappingEntry),
             date: formatDateWithWeekday(overlappingEntry.date),
-            start: overlappingEntry.start,
-            end: overlappingEntry.end,
+            times: formatTimes(overlappingEntry),
           })}
         />
       )}

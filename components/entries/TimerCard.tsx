@@ -7,24 +7,24 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { formatTimestamp, getClockTime, getToday } from '@/domain/dates';
+import { formatWeekday, getClockTime, getToday } from '@/domain/dates';
 import { formatElapsedTime, type RunningTimer } from '@/domain/entries/timer';
 import { useElapsedSeconds, useTimerActions } from '@/hooks/entries/use-timer';
-import { useSplitView } from '@/hooks/use-split-view';
 import { useToday } from '@/hooks/use-today';
 
 interface TimerCardProps {
   timer: RunningTimer;
+  onStop: () => Promise<void>;
 }
 
-export function TimerCard({ timer }: TimerCardProps): ReactNode {
+export function TimerCard({ timer, onStop }: TimerCardProps): ReactNode {
   const { t } = useTranslation();
-  const { openDetail } = useSplitView();
-  const { stop, discard } = useTimerActions();
+  const { discard } = useTimerActions();
   const elapsedSeconds = useElapsedSeconds(timer.startedAt);
   const startInstant = new Date(timer.startedAt);
-  const hasStartedToday = getToday(startInstant) === useToday();
-  const time = hasStartedToday ? getClockTime(startInstant) : formatTimestamp(timer.startedAt);
+  const startDate = getToday(startInstant);
+  const startTime = getClockTime(startInstant);
+  const time = startDate === useToday() ? startTime : `${formatWeekday(startDate)} ${startTime}`;
 
   return (
     <Card className="flex-row flex-wrap items-center gap-3 px-3.5 py-3">
@@ -48,7 +48,7 @@ export function TimerCard({ timer }: TimerCardProps): ReactNode {
           size="small"
           label={t('entries.timer.stop')}
           accessibilityLabel={t('entries.timer.stopLabel')}
-          onPress={() => stop(timer, () => openDetail('timer', '/entry/timer'))}
+          onPress={onStop}
         />
       </View>
     </Card>

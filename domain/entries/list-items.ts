@@ -20,6 +20,11 @@ export interface EntryItem {
 
 export type EntryListItem = WeekItem | EntryItem;
 
+interface WeekGroup {
+  weekStart: IsoDate;
+  week: ListedEntry[];
+}
+
 function calculateTotals(entries: TimeEntry[]): EntryTotals {
   const totals = { hourHundredths: 0, amountCents: 0 };
   for (const { unit, quantityHundredths, priceCents } of entries) {
@@ -29,20 +34,19 @@ function calculateTotals(entries: TimeEntry[]): EntryTotals {
   return totals;
 }
 
-function groupByWeekStart(entries: ListedEntry[]): Map<IsoDate, ListedEntry[]> {
-  const weeks = new Map<IsoDate, ListedEntry[]>();
+function groupByWeek(entries: ListedEntry[]): WeekGroup[] {
+  const groups: WeekGroup[] = [];
   for (const entry of entries) {
-    const weekStart = getWeekStart(entry.date);
-    const week = weeks.get(weekStart);
-    if (week) week.push(entry);
-    else weeks.set(weekStart, [entry]);
+    const group = groups.at(-1);
+    if (group && entry.date >= group.weekStart) group.week.push(entry);
+    else groups.push({ weekStart: getWeekStart(entry.date), week: [entry] });
   }
-  return weeks;
+  return groups;
 }
 
-/** Puts a header with subtotals before each ISO week. `entries` holds whole weeks, in order. */
+/** Puts a header with subtotals before each ISO week. `entries` holds whole weeks, latest first. */
 export function buildListItems(entries: ListedEntry[]): EntryListItem[] {
-  return [...groupByWeekStart(entries)].flatMap(([weekStart, week]): EntryListItem[] => [
+  return groupByWeek(entries).flatMap(({ weekStart, week }): EntryListItem[] => [
     { type: 'week', key: weekStart, weekStart, ...calculateTotals(week) },
     ...week.map((entry, index): EntryItem => ({
       type: 'entry',

@@ -78,12 +78,12 @@ export function useEntryForm({ savedValues, entry, suggestsTimes }: EntryFormOpt
 
   // The client's templates can be added, repriced or deleted while this form is open.
   const followTemplates = useEffectEvent(() => {
-    const template = templates.find((option) => option.id === values.templateId);
-    if (template) {
-      if (template.id !== entry?.templateId) changeValues(getRate(template));
-    } else if (clientId) {
-      selectClient(clientId);
-    }
+    const current = form.getValues();
+    if (!clientId || current.clientId !== clientId) return;
+
+    const template = templates.find((option) => option.id === current.templateId);
+    if (template) changeValues(getRate(template));
+    else selectClient(clientId);
   });
   useEffect(() => followTemplates(), [templates]);
 

@@ -1,7 +1,7 @@
 export const entries = {
   add: 'Uren schrijven',
   addNonBillable: 'Niet-declarabele uren schrijven',
-  nextDay: '+1 dag',
+  nextDay: '+1\u00A0dag',
   nonBillable: 'Niet-declarabel',
   unknownClient: 'Onbekende klant',
   categories: { administration: 'Administratie', travel: 'Reistijd', acquisition: 'Acquisitie' },
@@ -14,10 +14,11 @@ export const entries = {
   list: {
     week: 'Week {{week}}',
     allClients: 'Alle klanten',
+    filterByClient: 'Toon alleen {{name}}',
     emptyTitle: 'Nog geen uren',
     emptyMessage: 'Schrijf op wat je hebt gewerkt en maak er in drie tikken een factuur van.',
-    emptyFilterTitle: 'Nog geen uren voor deze klant',
-    emptyFilterMessage: 'Schrijf de eerste uren of kies een andere klant.',
+    emptyFilterTitle: 'Geen uren voor deze klant',
+    emptyFilterMessage: 'Schrijf de eerste uren op, of kies hierboven een andere klant.',
     placeholderTitle: 'Kies een regel',
     placeholderMessage: 'Tik op uren in de lijst om ze te bewerken of te herhalen.',
   },
@@ -65,7 +66,7 @@ export const entries = {
     openConcept: 'Bekijk het concept',
     deletedMeanwhile: 'Deze uren zijn intussen verwijderd. Sla op om ze terug te zetten.',
     overlapTitle: 'Overlapt met andere uren',
-    overlapMessage: '{{name}}, {{date}} van {{start}} tot {{end}}. Je kunt gewoon opslaan.',
+    overlapMessage: '{{name}} op {{date}}, {{times}}. Je kunt gewoon opslaan.',
     fullDayTitle: '24 uur achter elkaar?',
     fullDayMessage:
       'Begin en eind zijn allebei {{time}}. Dat telt als 24 uur, tot de volgende dag.',
@@ -86,7 +87,7 @@ export const entries = {
     figures: 'Op de klok is dit {{clock}}, maar je werkt {{worked}}.',
     clockOnly:
       'Op de klok is dit {{clock}}. De echt gewerkte tijd valt buiten 0 tot 24 uur en kun je niet rekenen.',
-    question: '{{figures}} Welke uren reken je voor {{date}}?',
+    question: 'Je begint op {{date}}. {{figures}} Welke uren reken je?',
     workedOption: '{{quantity}} gewerkt',
     clockOption: '{{quantity}} op de klok',
   },
@@ -115,6 +116,7 @@ export const entries = {
     started: 'Timer gestart',
     stop: 'Stop',
     stopLabel: 'Timer stoppen',
+    stopRunning: 'Lopende timer stoppen',
     discard: 'Timer weggooien',
     discarded: 'Timer weggegooid',
     runningSince: 'Loopt sinds {{time}}',

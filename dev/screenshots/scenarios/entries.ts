@@ -17,7 +17,7 @@ export const scenarios: Scenario[] = [
     name: 'entries-first-use',
     database: 'empty',
     async run({ tap, capture }) {
-      await tap(/^Overslaan|^Later/);
+      await tap('Overslaan');
       await capture('empty');
       await tap('Uren schrijven');
       await tap('Opslaan');
