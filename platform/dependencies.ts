@@ -5,6 +5,7 @@ import uuid from 'react-native-uuid';
 import type { Dependencies } from '@/types/dependencies';
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
+import { clipboard } from './clipboard';
 import { openDatabase } from './database';
 import { filePicker } from './file-picker';
 import { fileStore } from './file-store';
@@ -30,6 +31,7 @@ export function createPlatformDependencies(): Omit<Dependencies, 'billing' | 'se
     printer,
     shareSheet,
     mailer,
+    clipboard,
     logoPicker,
     haptics,
     quickActions: createQuickActions(),

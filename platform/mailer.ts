@@ -1,4 +1,5 @@
 import { composeAsync, isAvailableAsync, MailComposerStatus } from 'expo-mail-composer';
+import { Platform } from 'react-native';
 
 import type { Mailer } from '@/types/platform';
 
@@ -12,6 +13,8 @@ export const mailer: Mailer = {
       body,
       attachments: [attachment.uri],
     });
+    // On Android, `status` is `SENT` even when the user discarded the mail.
+    if (Platform.OS === 'android') return 'unknown';
     return status === MailComposerStatus.SENT ? 'sent' : 'cancelled';
   },
 };

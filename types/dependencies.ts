@@ -1,6 +1,7 @@
 import type { Database } from './database';
 import type { Billing } from './billing';
 import type {
+  Clipboard,
   Clock,
   DocumentView,
   DateTimePicker,
@@ -27,6 +28,7 @@ export interface Dependencies {
   printer: Printer;
   shareSheet: ShareSheet;
   mailer: Mailer;
+  clipboard: Clipboard;
   logoPicker: LogoPicker;
   haptics: Haptics;
   quickActions: QuickActions;

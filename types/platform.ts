@@ -67,10 +67,16 @@ export interface MailMessage {
   attachment: ExportFile;
 }
 
+/** Android does not report whether the user sent the mail, so its result is `unknown`. */
+export type MailResult = 'sent' | 'cancelled' | 'unknown';
+
 export interface Mailer {
   isAvailable(): Promise<boolean>;
-  /** Android always reports `sent`. */
-  composeMail(message: MailMessage): Promise<'sent' | 'cancelled'>;
+  composeMail(message: MailMessage): Promise<MailResult>;
+}
+
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
 }
 
 export type LogoPickResult =

@@ -74,6 +74,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
     printer: createHtmlPrinter(files, fetchDocumentFonts),
     shareSheet: createBrowserShareSheet(files),
     mailer: browserMailer,
+    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
     logoPicker: browserLogoPicker,
     haptics: { notifySuccess: () => undefined },
     quickActions,

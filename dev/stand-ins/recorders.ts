@@ -1,4 +1,5 @@
 import type {
+  Clipboard,
   ExportFile,
   FilePicker,
   Haptics,
@@ -6,6 +7,7 @@ import type {
   LogoPickResult,
   Mailer,
   MailMessage,
+  MailResult,
   PickedFile,
   ShareSheet,
   TokenStore,
@@ -14,7 +16,8 @@ import type {
 /** Adapters that record their calls, and answer with the value of a writable property. */
 export interface Recorders {
   shareSheet: ShareSheet & { sharedFiles: ExportFile[] };
-  mailer: Mailer & { messages: MailMessage[]; hasAccount: boolean; result: 'sent' | 'cancelled' };
+  mailer: Mailer & { messages: MailMessage[]; hasAccount: boolean; result: MailResult };
+  clipboard: Clipboard & { text: string };
   filePicker: FilePicker & { result: PickedFile | null };
   logoPicker: LogoPicker & { result: LogoPickResult };
   haptics: Haptics & { successCount: number };
@@ -35,6 +38,12 @@ export function createRecorders(): Recorders {
       async composeMail(message) {
         recorders.mailer.messages.push(message);
         return recorders.mailer.result;
+      },
+    },
+    clipboard: {
+      text: '',
+      async copyText(text) {
+        recorders.clipboard.text = text;
       },
     },
     filePicker: { result: null, pickFile: async () => recorders.filePicker.result },
