@@ -11,13 +11,18 @@ import { renderLogoReference } from '@/templates/inline-assets';
 import { markup, type Markup } from '@/templates/markup';
 import { getDocumentTypeName } from './title';
 
-function renderAddress(address: Address, content: InvoiceContent): Markup {
+/** The country is named only when the parties are in different countries. */
+export function listAddressLines(address: Address, content: InvoiceContent): string[] {
   const isCrossBorder = content.profileSnapshot.country !== content.clientSnapshot.country;
-  return renderTextLines([
+  return [
     address.street,
     `${address.postcode} ${address.city}`.trim(),
-    isCrossBorder && getCountryName(address.country),
-  ]);
+    isCrossBorder ? getCountryName(address.country) : '',
+  ].filter(Boolean);
+}
+
+function renderAddress(address: Address, content: InvoiceContent): Markup {
+  return renderTextLines(listAddressLines(address, content));
 }
 
 function renderSupplier(content: InvoiceContent): Markup {

@@ -7,35 +7,42 @@ import { getZeroRateNotice, isWhollyExempt } from './vat-wording';
 
 const NO_AMOUNT = '–';
 
-function renderRow(label: string, amount: string): Markup {
+interface TotalsRow {
+  label: string;
+  amount: string;
+}
+
+function buildVatRow(group: VatGroup, { zeroRateReason }: InvoiceContent): TotalsRow {
+  const base = formatEuro(group.baseCents);
+  if (group.vatRate === 0 && zeroRateReason !== null && zeroRateReason !== 'zeroRate') {
+    return { label: t(`documents.zeroRate.${zeroRateReason}.group`, { base }), amount: NO_AMOUNT };
+  }
+  const label = t('documents.invoice.vatGroup', { rate: group.vatRate, base });
+  return { label, amount: formatEuro(group.vatCents) };
+}
+
+/** The subtotal and the VAT per rate. A wholly exempt invoice has neither. */
+export function listBreakdownRows(content: InvoiceContent): TotalsRow[] {
+  if (isWhollyExempt(content)) return [];
+  return [
+    { label: t('documents.invoice.subtotal'), amount: formatEuro(content.totalExclCents) },
+    ...content.vatGroups.map((group) => buildVatRow(group, content)),
+  ];
+}
+
+function renderRow({ label, amount }: TotalsRow): Markup {
   return markup`<tr><td>${label}</td><td class="number">${amount}</td></tr>`;
 }
 
-function renderVatGroup(group: VatGroup, { zeroRateReason }: InvoiceContent): Markup {
-  const base = formatEuro(group.baseCents);
-  if (group.vatRate === 0 && zeroRateReason !== null && zeroRateReason !== 'zeroRate') {
-    return renderRow(t(`documents.zeroRate.${zeroRateReason}.group`, { base }), NO_AMOUNT);
-  }
-  const label = t('documents.invoice.vatGroup', { rate: group.vatRate, base });
-  return renderRow(label, formatEuro(group.vatCents));
-}
-
-function renderVatBreakdown(content: InvoiceContent): Markup {
-  return markup`
-    <tbody>
-      ${renderRow(t('documents.invoice.subtotal'), formatEuro(content.totalExclCents))}
-      ${content.vatGroups.map((group) => renderVatGroup(group, content))}
-    </tbody>`;
-}
-
 export function renderTotals(content: InvoiceContent): Markup {
+  const rows = listBreakdownRows(content);
   const notice = getZeroRateNotice(content);
   return markup`
     <div class="keep">
       <table class="totals">
-        ${!isWhollyExempt(content) && renderVatBreakdown(content)}
+        ${rows.length > 0 && markup`<tbody>${rows.map(renderRow)}</tbody>`}
         <tbody class="total">
-          ${renderRow(t('documents.total'), formatEuro(content.totalCents))}
+          ${renderRow({ label: t('documents.total'), amount: formatEuro(content.totalCents) })}
         </tbody>
       </table>
       ${notice && markup`<div class="notice"><b>${notice.statement}</b><p>${notice.details}</p></div>`}
