@@ -1,8 +1,18 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
 import { useDependencies } from '@/context/DependenciesProvider';
 import { getToday } from '@/domain/dates';
+import type { Unsubscribe } from '@/types/platform';
 import type { IsoDate } from '@/types/records';
 
-/** Today in Europe/Amsterdam, as of this render. */
+function subscribeToAppState(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Today in Europe/Amsterdam, as of this render or the app's last return to the foreground. */
 export function useToday(): IsoDate {
-  return getToday(useDependencies().clock.getNow());
+  const { clock } = useDependencies();
+  return useSyncExternalStore(subscribeToAppState, () => getToday(clock.getNow()));
 }

@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabScreen } from '@/components/ui/TabScreen';
-
-export default function InvoicesRoute(): ReactNode {
-  const { t } = useTranslation();
-
-  return <TabScreen title={t('common.tabs.invoices')} />;
-}
+export { InvoicesTab as default } from '@/components/invoices/InvoicesTab';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Spinner } from '@/components/ui/Spinner';
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useStandaloneHtml } from '@/hooks/invoice-editor/use-standalone-html';
+import { GUTTER, READABLE_WIDTH } from '@/theme/layout';
 
 interface DocumentPreviewProps {
   /** Refers to its logo by hash and to its font by name. */
@@ -13,11 +14,16 @@ interface DocumentPreviewProps {
   logoHash: string | null;
 }
 
+const A4_ASPECT_RATIO = 210 / 297;
+/** In a low window the page scrolls rather than becoming unreadable. */
+const MIN_PAGE_WIDTH = 320;
+
 /** Fills its parent with the A4 document. Use it in a StackScreen that is not scrollable. */
 export function DocumentPreview({ html, logoHash }: DocumentPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { DocumentView } = useDependencies();
   const { result, retry } = useStandaloneHtml(html, logoHash);
+  const [height, setHeight] = useState<number | null>(null);
 
   if (result.status === 'loading') {
     return (
@@ -28,9 +34,18 @@ export function DocumentPreview({ html, logoHash }: DocumentPreviewProps): React
   }
 
   if (result.status === 'loaded') {
+    const maxWidth =
+      height === null
+        ? READABLE_WIDTH
+        : Math.max((height - GUTTER) * A4_ASPECT_RATIO, MIN_PAGE_WIDTH);
     return (
-      <View className="w-full max-w-readable flex-1 self-center">
-        <DocumentView html={result.html} accessibilityLabel={t('invoiceEditor.document.label')} />
+      <View
+        className="flex-1 items-center px-4"
+        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      >
+        <View className="w-full flex-1" style={{ maxWidth }}>
+          <DocumentView html={result.html} accessibilityLabel={t('invoiceEditor.document.label')} />
+        </View>
       </View>
     );
   }

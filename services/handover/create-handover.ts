@@ -4,6 +4,7 @@ import type { Period } from '@/domain/dates';
 import type { VatOverview } from '@/domain/vat-overview';
 import { t } from '@/locales/i18n';
 import { MissingLogoError, printInvoice } from '@/services/invoices/invoice-files';
+import { fillMissingIdentifiers } from '@/services/invoices/invoice-ubl';
 import { reportProgress } from '@/services/report-progress';
 import { getVatOverview, printVatOverview } from '@/services/vat/vat-overview';
 import {
@@ -17,7 +18,7 @@ import { findMissingUblFields, getUblFieldLabel, renderInvoiceUbl } from '@/temp
 import { buildVatOverviewWorkbook } from '@/templates/vat-overview-workbook';
 import { getPeriodLabel } from '@/templates/vat-overview/labels';
 import type { Dependencies } from '@/types/dependencies';
-import type { Invoice } from '@/types/invoice';
+import type { Invoice, InvoiceContent } from '@/types/invoice';
 import type { ExportFile, FileStore } from '@/types/platform';
 import type { TaskOptions } from '@/types/task';
 
@@ -72,7 +73,7 @@ async function addPdf(
   }
 }
 
-function addUbl(zip: ZipWriter, invoice: Invoice): Omission[] {
+function addUbl(zip: ZipWriter, invoice: InvoiceContent): Omission[] {
   const missingFields = findMissingUblFields(invoice);
   if (missingFields.length > 0) {
     const cause = t('handover.omissions.missingUblFields', {
@@ -111,7 +112,8 @@ export async function createHandover(
       await reportProgress(options, (index + 1) / (overview.invoices.length + 1));
       const invoice = getInvoice(database, id);
       if (!invoice) throw new Error(`No invoice has id ${id}.`);
-      omissions.push(...(await addPdf(context, zip, invoice)), ...addUbl(zip, invoice));
+      omissions.push(...(await addPdf(context, zip, invoice)));
+      omissions.push(...addUbl(zip, fillMissingIdentifiers(database, invoice)));
     }
     if (omissions.length > 0) {
       zip.addText(t('handover.omissions.fileName'), formatOmissions(omissions));

@@ -40,3 +40,21 @@ export function createCreditNote(context: WriteContext, invoiceId: string): stri
     return id;
   });
 }
+
+/**
+ * Issues the credit note that the user previewed and returns its id. Returns `null`, and issues
+ * nothing, if the invoice was credited meanwhile or the credit note would now differ.
+ */
+export function sendCreditNote(
+  context: WriteContext,
+  invoiceId: string,
+  previewedContent: InvoiceContent,
+): string | null {
+  const { database, clock } = context;
+  const invoice = getInvoice(database, invoiceId);
+  if (!invoice || listCreditNotes(database, invoiceId).length > 0) return null;
+
+  const content = prepareCreditNote(database, invoice, clock.getNow());
+  if (JSON.stringify(content) !== JSON.stringify(previewedContent)) return null;
+  return createCreditNote(context, invoiceId);
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FooterResult } from '@/components/ui/FooterResult';
+import { Notice } from '@/components/ui/Notice';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { formatDate } from '@/domain/dates';
+import { formatEuro } from '@/domain/money';
+import { useCreditNotePreview } from '@/hooks/invoices/use-credit-note-preview';
+import type { InvoiceDetails } from '@/hooks/invoices/use-invoice-details';
+import { getInvoiceTitle } from '@/templates/invoice/title';
+
+import { DocumentPreview } from './DocumentPreview';
+import { NothingToDoState } from './NothingToDoState';
+
+interface CreditNotePreviewProps {
+  details: InvoiceDetails;
+}
+
+export function CreditNotePreview({ details }: CreditNotePreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { invoice, creditNotes } = details;
+  const { content, html, hasChanged, isIssuedHere, isSending, send } =
+    useCreditNotePreview(invoice);
+  const title = t('invoices.creditNote.title');
+  const [existingCreditNote] = creditNotes;
+
+  if (invoice.creditOfId || (existingCreditNote && !isIssuedHere)) {
+    const cause = invoice.creditOfId ? 'notCreditable' : 'alreadyCredited';
+    return (
+      <StackScreen title={title}>
+        <NothingToDoState
+          title={t(`invoices.creditNote.${cause}Title`)}
+          message={t(`invoices.creditNote.${cause}Message`, { number: existingCreditNote?.number })}
+        />
+      </StackScreen>
+    );
+  }
+
+  const footer = (
+    <>
+      <FooterResult
+        label={getInvoiceTitle(content)}
+        caption={t('invoices.creditNote.caption', { number: invoice.number })}
+        amount={formatEuro(content.totalCents)}
+      />
+      <Button
+        label={t('invoices.creditNote.send')}
+        icon="paper-plane-outline"
+        isBusy={isSending}
+        onPress={send}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title={title} isScrollable={false} footer={footer}>
+      {hasChanged && (
+        <View className="w-full max-w-readable self-center px-4 pb-3">
+          <Notice
+            tone="warning"
+            title={t('invoices.creditNote.changedTitle')}
+            message={t('invoices.creditNote.changedMessage', {
+              number: content.number,
+              date: formatDate(content.invoiceDate),
+            })}
+          />
+        </View>
+      )}
+      <DocumentPreview html={html} logoHash={content.logoHash} />
+    </StackScreen>
+  );
+}

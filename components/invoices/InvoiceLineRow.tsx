@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { formatEuro } from '@/domain/money';
+import { formatQuantityWithUnit } from '@/locales/format';
+import { formatDateRange } from '@/templates/date-range';
+import { getVatRateLabel } from '@/templates/invoice/vat-wording';
+import type { InvoiceContent, InvoiceLine } from '@/types/invoice';
+
+interface InvoiceLineRowProps {
+  line: InvoiceLine;
+  invoice: InvoiceContent;
+}
+
+export function InvoiceLineRow({ line, invoice }: InvoiceLineRowProps): ReactNode {
+  const { t } = useTranslation();
+  const rate = t('invoices.detail.lineRate', {
+    quantity: formatQuantityWithUnit(line.quantityHundredths, line.unit),
+    price: formatEuro(line.priceCents),
+  });
+  const texts = [line.description, formatDateRange(line.date, line.endDate), rate];
+
+  return (
+    <ListRow
+      title={line.title}
+      subtitle={texts.filter(Boolean).join('\n')}
+      amount={formatEuro(line.lineExclCents)}
+      amountCaption={getVatRateLabel(line.vatRate, invoice)}
+      maxLines={0}
+    />
+  );
+}

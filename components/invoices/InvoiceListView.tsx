@@ -1,0 +1,68 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { SyncNoticeBanner } from '@/components/sync/SyncNoticeBanner';
+import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { buildInvoiceListItems, type InvoiceListItem } from '@/domain/invoice/list-items';
+import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
+import { useToday } from '@/hooks/use-today';
+import { GUTTER } from '@/theme/layout';
+import type { InvoiceList } from '@/types/invoice-list';
+
+import { ConceptRow } from './ConceptRow';
+import { EmptyFilterState } from './EmptyFilterState';
+import { InvoiceFilterChips } from './InvoiceFilterChips';
+import { InvoiceRow } from './InvoiceRow';
+import { OutstandingCard } from './OutstandingCard';
+import { YearHeader } from './YearHeader';
+
+interface InvoiceListViewProps {
+  list: InvoiceList;
+  onEndReached: () => void;
+}
+
+export function InvoiceListView({ list, onEndReached }: InvoiceListViewProps): ReactNode {
+  const items = useMemo(() => buildInvoiceListItems(list), [list]);
+  const tabBarInset = useTabBarInset();
+  const today = useToday();
+
+  const renderItem = useCallback<ListRenderItem<InvoiceListItem>>(
+    ({ item }) => {
+      if (item.type === 'year') return <YearHeader item={item} />;
+      return (
+        <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+          {item.type === 'concept' ? (
+            <ConceptRow concept={item.concept} />
+          ) : (
+            <InvoiceRow invoice={item.invoice} today={today} />
+          )}
+        </RowGroupItem>
+      );
+    },
+    [today],
+  );
+
+  return (
+    <FlashList
+      testID="invoice-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={
+        <View className="gap-3">
+          <SyncNoticeBanner />
+          <OutstandingCard outstanding={list.outstanding} />
+          <InvoiceFilterChips years={list.years} filter={list.filter} />
+        </View>
+      }
+      ListEmptyComponent={<EmptyFilterState filter={list.filter} />}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // Anchoring would push a new invoice above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: tabBarInset }}
+    />
+  );
+}

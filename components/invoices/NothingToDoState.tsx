@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useCloseScreen } from '@/hooks/use-close-screen';
+
+interface NothingToDoStateProps {
+  title: string;
+  message: string;
+}
+
+/** Replaces an action that the invoice's status does not allow. */
+export function NothingToDoState({ title, message }: NothingToDoStateProps): ReactNode {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+
+  return (
+    <EmptyState
+      icon="document-text-outline"
+      accentIcon="checkmark"
+      title={title}
+      message={message}
+      action={{ label: t('common.notFound.action'), onPress: closeScreen }}
+    />
+  );
+}
