@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DateTile } from '@/components/ui/DateTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { formatDate } from '@/domain/dates';
@@ -32,12 +33,11 @@ export function BilledTwiceView({ notice }: BilledTwiceViewProps): ReactNode {
     <NoticeLayout
       notice={notice}
       message={t('sync.billedTwice.message', { client: second.clientSnapshot.name })}
-      hint={t('sync.billedTwice.hint')}
       footer={
         <>
           <Button
             label={t('sync.billedTwice.credit', { number: invoiceToCredit.number })}
-            onPress={() => router.push(`/credit-note/${invoiceToCredit.id}`)}
+            onPress={() => router.push(`/invoice/${invoiceToCredit.id}/credit-note`)}
           />
           <DismissButton noticeId={notice.id} />
         </>
@@ -47,6 +47,7 @@ export function BilledTwiceView({ notice }: BilledTwiceViewProps): ReactNode {
         <DocumentRow invoice={first} />
         <DocumentRow invoice={second} />
       </RowGroup>
+      <Notice message={t('sync.billedTwice.hint')} />
       <SectionHeader title={t('sync.billedTwice.entries')} />
       <RowGroup>
         {entries.slice(0, MAX_SHOWN_ENTRY_COUNT).map((entry) => (

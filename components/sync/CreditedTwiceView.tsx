@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatEuro } from '@/domain/money';
 import { useNoticeActions } from '@/hooks/sync/use-notice-actions';
@@ -36,7 +37,6 @@ export function CreditedTwiceView({ notice }: CreditedTwiceViewProps): ReactNode
         client: invoice.clientSnapshot.name,
         amount: formatEuro(invoice.totalCents),
       })}
-      hint={t('sync.creditedTwice.hint', { creditNumber: surplus.number })}
       footer={
         <>
           <Button label={t('sync.creditedTwice.correct')} onPress={handleCorrect} />
@@ -49,6 +49,7 @@ export function CreditedTwiceView({ notice }: CreditedTwiceViewProps): ReactNode
         <DocumentRow invoice={first} />
         <DocumentRow invoice={surplus} />
       </RowGroup>
+      <Notice message={t('sync.creditedTwice.hint', { creditNumber: surplus.number })} />
     </NoticeLayout>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useNoticeActions } from '@/hooks/sync/use-notice-actions';
 import { useResolveNotice } from '@/hooks/sync/use-resolve-notice';
@@ -32,15 +33,9 @@ export function EntriesChangedView({ notice }: EntriesChangedViewProps): ReactNo
     <NoticeLayout
       notice={notice}
       message={t('sync.entriesChanged.message', { number: invoice.number })}
-      hint={t('sync.entriesChanged.hint')}
       footer={
         <>
           <Button label={t('sync.entriesChanged.revert')} onPress={handleRevert} />
-          <Button
-            variant="secondary"
-            label={t('sync.entriesChanged.credit')}
-            onPress={() => router.push(`/credit-note/${invoice.id}`)}
-          />
           <DismissButton noticeId={notice.id} />
         </>
       }
@@ -48,6 +43,13 @@ export function EntriesChangedView({ notice }: EntriesChangedViewProps): ReactNo
       <RowGroup>
         <DocumentRow invoice={invoice} />
       </RowGroup>
+      <Notice
+        message={t('sync.entriesChanged.hint')}
+        action={{
+          label: t('sync.entriesChanged.credit'),
+          onPress: () => router.push(`/invoice/${invoice.id}/credit-note`),
+        }}
+      />
       {changes.slice(0, MAX_SHOWN_ENTRY_COUNT).map((change) => (
         <EntryChangeCard key={change.current.id} change={change} />
       ))}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
-import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
 import type { SyncNotice } from '@/types/sync';
@@ -14,19 +13,11 @@ interface NoticeLayoutProps {
   notice: SyncNotice;
   /** What happened. */
   message: string;
-  /** What to do about it. */
-  hint?: string;
   footer: ReactNode;
   children?: ReactNode;
 }
 
-export function NoticeLayout({
-  notice,
-  message,
-  hint,
-  footer,
-  children,
-}: NoticeLayoutProps): ReactNode {
+export function NoticeLayout({ notice, message, footer, children }: NoticeLayoutProps): ReactNode {
   const { t } = useTranslation();
   const { icon, title } = describeNotice(notice);
 
@@ -42,7 +33,6 @@ export function NoticeLayout({
         <Text tone="secondary">{message}</Text>
       </View>
       {children}
-      {!!hint && <Notice message={hint} />}
     </StackScreen>
   );
 }

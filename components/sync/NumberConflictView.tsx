@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useNoticeActions } from '@/hooks/sync/use-notice-actions';
 import { useCreditNotes, useNextNumber } from '@/hooks/sync/use-renumbering';
@@ -40,7 +41,6 @@ export function NumberConflictView({ notice, onRenumbered }: NumberConflictViewP
     <NoticeLayout
       notice={notice}
       message={t('sync.numberConflict.message')}
-      hint={hasCreditNote ? `${hint} ${t('sync.numberConflict.creditNoteHint')}` : hint}
       footer={
         <Button
           icon="share-outline"
@@ -53,6 +53,9 @@ export function NumberConflictView({ notice, onRenumbered }: NumberConflictViewP
       <RowGroup>
         <DocumentRow invoice={invoice} />
       </RowGroup>
+      <Notice
+        message={hasCreditNote ? `${hint} ${t('sync.numberConflict.creditNoteHint')}` : hint}
+      />
     </NoticeLayout>
   );
 }

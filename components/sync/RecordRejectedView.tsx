@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useNoticeActions } from '@/hooks/sync/use-notice-actions';
 import { useResolveNotice } from '@/hooks/sync/use-resolve-notice';
@@ -36,7 +37,6 @@ export function RecordRejectedView({ notice }: RecordRejectedViewProps): ReactNo
     <NoticeLayout
       notice={notice}
       message={t('sync.recordRejected.message')}
-      hint={t(isEditable ? 'sync.recordRejected.hint' : 'sync.recordRejected.lockedHint')}
       footer={
         <>
           <Button label={t('common.retry')} onPress={handleRetry} />
@@ -54,6 +54,9 @@ export function RecordRejectedView({ notice }: RecordRejectedViewProps): ReactNo
           onPress={openRecord}
         />
       </RowGroup>
+      <Notice
+        message={t(isEditable ? 'sync.recordRejected.hint' : 'sync.recordRejected.lockedHint')}
+      />
     </NoticeLayout>
   );
 }

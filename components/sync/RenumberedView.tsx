@@ -10,8 +10,6 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useCreditNotes, useInvoiceRecord } from '@/hooks/sync/use-renumbering';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 
-import { getDocumentTitle } from './describe-notice';
-
 interface RenumberedViewProps {
   invoiceId: string;
   onShare: (invoiceId: string) => unknown;
@@ -45,7 +43,12 @@ export function RenumberedView({ invoiceId, onShare }: RenumberedViewProps): Rea
               <ActionRow
                 key={document.id}
                 icon="share-outline"
-                label={t('sync.numberConflict.share', { document: getDocumentTitle(document) })}
+                label={t(
+                  document.creditOfId
+                    ? 'sync.numberConflict.shareCreditNote'
+                    : 'sync.numberConflict.shareInvoice',
+                  { number: document.number },
+                )}
                 onPress={() => onShare(document.id)}
               />
             ))}

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { getYear } from '@/domain/dates';
 import { formatInvoiceNumber } from '@/domain/numbering';
 import { t } from '@/locales/i18n';
-import type { Concept, Invoice } from '@/types/invoice';
+import type { Concept } from '@/types/invoice';
 import type { SyncNotice } from '@/types/sync';
 
 export interface NoticeDescription {
@@ -15,13 +15,6 @@ export interface NoticeDescription {
 
 export function getNoticeHref({ id }: SyncNotice): Href {
   return { pathname: '/sync-notice/[id]', params: { id } };
-}
-
-export function getDocumentTitle({
-  number,
-  creditOfId,
-}: Pick<Invoice, 'number' | 'creditOfId'>): string {
-  return t(creditOfId ? 'sync.creditNote' : 'sync.invoice', { number });
 }
 
 export function getTypedNumber({ invoiceDate, sequence }: Concept): string {

@@ -1,7 +1,7 @@
 export const sync = {
   title: 'Meldingen',
   noticeTitle: 'Melding',
-  intro: 'Je apparaten waren het niet eens. Er is niets verloren gegaan, maar kijk dit even na.',
+  intro: 'Dit kwam naar boven bij het synchroniseren. Er is niets verloren gegaan.',
   dismiss: 'Laat het zo',
   dismissQuestion: {
     title: 'Melding verbergen?',
@@ -19,7 +19,7 @@ export const sync = {
   banner: {
     view: 'Bekijken',
     several: '{{noticeCount}} meldingen om na te kijken',
-    severalMessage: 'Je apparaten waren het niet eens. Er is niets verloren gegaan.',
+    severalMessage: 'Ze kwamen naar boven bij het synchroniseren.',
     expired: 'Log opnieuw in',
     expiredMessage: 'Synchroniseren is gestopt. Je gegevens staan nog op dit apparaat.',
     signIn: 'Inloggen',
@@ -28,8 +28,8 @@ export const sync = {
     profileChoiceMessage: 'Kies welke bedrijfsgegevens je wilt houden.',
     choose: 'Kiezen',
   },
-  invoice: 'Factuur {{number}}',
-  creditNote: 'Creditnota {{number}}',
+  invoice: 'Factuur',
+  creditNote: 'Creditnota',
   noDescription: 'Zonder omschrijving',
   moreEntries: 'En nog {{entryCount}}',
   numberConflict: {
@@ -44,7 +44,8 @@ export const sync = {
     confirm: 'Nummer wijzigen en delen',
     doneTitle: 'Het nummer is nu {{number}}',
     doneMessage: 'Zorg dat {{client}} de nieuwe pdf krijgt. Die vervangt {{previousNumber}}.',
-    share: '{{document}} delen',
+    shareInvoice: 'Factuur {{number}} delen',
+    shareCreditNote: 'Creditnota {{number}} delen',
   },
   conceptNumberConflict: {
     title: 'Nummer {{number}} is al gebruikt',

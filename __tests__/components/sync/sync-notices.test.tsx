@@ -130,7 +130,7 @@ describe('an entry billed twice', () => {
 
     await pressButton('Crediteer 2026-0002');
 
-    expect(screen).toHavePathname(`/credit-note/${laterInvoice.id}`);
+    expect(screen).toHavePathname(`/invoice/${laterInvoice.id}/credit-note`);
   });
 
   test('can be dismissed', async () => {

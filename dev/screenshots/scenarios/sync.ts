@@ -9,7 +9,7 @@ async function storeSetting(context: ScenarioContext, key: string, value: unknow
 /** Stores a changed copy of an invoice, as if another device had sent it. */
 async function copyInvoice(context: ScenarioContext, id: string, changes: string): Promise<void> {
   await context.executeSql(`create temp table copy as select * from invoices where id = '${id}'`);
-  await context.executeSql(`update copy set sent_at = '2027-03-12T08:00:00.000Z', ${changes}`);
+  await context.executeSql(`update copy set sent_at = '2027-03-12T20:00:00.000Z', ${changes}`);
   await context.executeSql('insert into invoices select * from copy');
   await context.executeSql('drop table copy');
 }
