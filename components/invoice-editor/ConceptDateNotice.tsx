@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useDependencies } from '@/context/DependenciesProvider';
-import { formatDate, getToday } from '@/domain/dates';
+import { formatDate } from '@/domain/dates';
 import { moveDates } from '@/domain/invoice/draft-edits';
 import type { EditDraft } from '@/hooks/invoice-editor/use-draft';
+import { useToday } from '@/hooks/use-today';
 import type { IsoDate } from '@/types/records';
 
 interface ConceptDateNoticeProps {
@@ -15,7 +15,7 @@ interface ConceptDateNoticeProps {
 
 export function ConceptDateNotice({ invoiceDate, editDraft }: ConceptDateNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const today = getToday(useDependencies().clock.getNow());
+  const today = useToday();
 
   if (invoiceDate >= today) return null;
 

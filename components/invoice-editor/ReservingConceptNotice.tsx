@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useReservingConceptId } from '@/hooks/invoice-editor/use-reserving-concept-id';
+import { getConceptSelectionId } from '@/hooks/invoices/selection-ids';
 import { useReplaceScreen } from '@/hooks/use-replace-screen';
 
 interface ReservingConceptNoticeProps {
@@ -27,7 +28,7 @@ export function ReservingConceptNotice({
       message={t(`invoiceEditor.notices.${hasOpenEntries ? 'inConcept' : 'allInConcept'}`)}
       action={{
         label: t('invoiceEditor.notices.openConcept'),
-        onPress: () => replaceScreen(`concept:${conceptId}`, `/concept/${conceptId}`),
+        onPress: () => replaceScreen(getConceptSelectionId(conceptId), `/concept/${conceptId}`),
       }}
     />
   );

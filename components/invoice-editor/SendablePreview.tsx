@@ -47,10 +47,7 @@ export function SendablePreview({ preview }: SendablePreviewProps): ReactNode {
 
   const footer = (
     <>
-      <InvoiceTotal
-        label={t('invoiceEditor.preview.invoiceNumber', { number: content.number })}
-        totals={content}
-      />
+      <InvoiceTotal label={content.number} totals={content} />
       <Button
         label={t('invoiceEditor.preview.send')}
         icon="paper-plane-outline"

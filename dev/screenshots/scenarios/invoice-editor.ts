@@ -94,6 +94,33 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'invoice-editor-from-list',
+    database: 'sample',
+    url: '/invoices',
+    async run({ page, tap, capture }) {
+      await tap(/Zorggroep De Linde.*Concept/);
+      await capture();
+      await tap('Voorbeeld');
+      await capture('preview');
+      await page.evaluate(() =>
+        window.notuurDev.resolveNextCall('shareSheet.shareFile', undefined),
+      );
+      await tap('Verstuur');
+      await capture('sent');
+    },
+  },
+  {
+    name: 'invoice-editor-long-list',
+    database: 'sample',
+    async run({ executeSql, navigate, capture, scrollToEnd }) {
+      await executeSql("update entries set status = 'open' where client_id is not null");
+      await navigate('/invoice/new');
+      await capture();
+      await scrollToEnd();
+      await capture('end');
+    },
+  },
+  {
     name: 'invoice-editor-no-entries',
     database: 'sample',
     url: `/invoice/new?clientId=${BELGIAN_ID}`,

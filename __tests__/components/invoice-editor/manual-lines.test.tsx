@@ -1,0 +1,108 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { addEntry } from '@/__tests__/support/factories';
+import {
+  addManualLine,
+  createBusiness,
+  getPreviewText,
+  getTotalLabel,
+  pressButton,
+  pressRole,
+} from '@/__tests__/support/invoice-editor';
+import { renderApp } from '@/__tests__/support/render-app';
+import { updateRecord } from '@/services/save-records';
+
+async function renderEditor(clientFields = {}) {
+  const { dependencies, client } = await createBusiness();
+  updateRecord(dependencies, 'client', client.id, clientFields);
+  addEntry(dependencies, client);
+  await renderApp({ dependencies, url: '/invoice/new' });
+}
+
+test('a discount needs no minus sign', async () => {
+  await renderEditor();
+
+  await pressButton('Regel toevoegen');
+  await pressRole('radio', 'Korting');
+  fireEvent.changeText(screen.getByLabelText('Omschrijving'), 'Vaste klant');
+  fireEvent.changeText(screen.getByLabelText('Prijs per stuk'), '40');
+  await pressButton('Toevoegen');
+
+  expect(getTotalLabel()).toMatch('€ 726,00');
+});
+
+test('a price with a minus sign reopens as a discount', async () => {
+  await renderEditor();
+  await addManualLine({ title: 'Vaste klant', price: '-25' });
+
+  await pressButton(/^Vaste klant.*−€ 25,00/);
+
+  expect(screen.getByRole('radio', { name: 'Korting' })).toBeChecked();
+});
+
+test('an invalid price is refused at its field', async () => {
+  await renderEditor();
+
+  await addManualLine({ title: 'Boek', price: '1,234' });
+
+  expect(screen.getByText(/maximaal 2 decimalen/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Boek')).toBeOnTheScreen();
+});
+
+test('editing a line replaces it', async () => {
+  await renderEditor();
+  await addManualLine({ title: 'Boek', price: '20' });
+
+  await pressButton(/^Boek/);
+  fireEvent.changeText(screen.getByLabelText('Aantal'), '3');
+  await pressButton('Klaar');
+
+  expect(screen.getByRole('button', { name: /^Boek/ })).toHaveAccessibleName(/3 stuks, € 60,00/);
+});
+
+test('a removed line can be restored', async () => {
+  await renderEditor();
+  await addManualLine({ title: 'Boek', price: '20' });
+  await pressButton(/^Boek/);
+  await pressButton('Regel verwijderen');
+  expect(screen.queryByText('Boek')).toBeNull();
+
+  await pressButton('Ongedaan maken');
+
+  expect(screen.getByText('Boek')).toBeOnTheScreen();
+});
+
+test('the chosen reason for 0% and the reverse-charged rate reach the document', async () => {
+  await renderEditor({ vatId: 'NL004495445B01' });
+  await addManualLine({ title: 'Montage', price: '100', vatRate: 0 });
+
+  await pressButton('Reden voor 0%, Nultarief');
+  await pressRole('radio', /^Btw verlegd/);
+  await pressButton('Verlegd tarief, 21%');
+  await pressRole('radio', /^9%/);
+  await pressButton('Voorbeeld');
+
+  expect(getPreviewText()).toMatch(/btw verlegd.*9%/i);
+});
+
+test('the KOR as a reason is refused beside a line with VAT', async () => {
+  await renderEditor();
+  await addManualLine({ title: 'Montage', price: '100', vatRate: 0 });
+
+  await pressButton(/^Reden voor 0%/);
+  await pressRole('radio', /^Kleineondernemersregeling/);
+
+  expect(screen.getByText(/^Onder de KOR reken je geen btw/)).toBeOnTheScreen();
+});
+
+test('the reference and the note reach the document', async () => {
+  await renderEditor();
+
+  await pressButton(/^Referentie/);
+  fireEvent.changeText(screen.getByLabelText('Referentie'), ' PO-77 ');
+  fireEvent.changeText(screen.getByLabelText('Notitie'), 'Bedankt voor de opdracht');
+  await pressButton('Klaar');
+  await pressButton('Voorbeeld');
+
+  expect(getPreviewText()).toMatch(/PO-77.*Bedankt voor de opdracht/);
+});
