@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ExplanationRow } from '@/components/more/ExplanationRow';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TaskProgress } from '@/components/ui/TaskProgress';
 import { useCreateBackup } from '@/hooks/backup/use-create-backup';
 import { useRestoreBackup } from '@/hooks/backup/use-restore-backup';
+import { useIsOnboarding } from '@/hooks/profile/use-onboarding';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useToast } from '@/hooks/use-toast';
 
 import { LastBackupCard } from './LastBackupCard';
@@ -23,12 +26,17 @@ const TOPICS = [
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const closeScreen = useCloseScreen();
+  // A new device has nothing to back up yet, so it only offers to restore.
+  const isOnboarding = useIsOnboarding();
   const creation = useCreateBackup();
   const restoration = useRestoreBackup();
 
   async function handleRestore(): Promise<void> {
     const isRestored = await restoration.confirmRestore();
-    if (isRestored) showToast({ message: t('backup.restored'), tone: 'success' });
+    if (!isRestored) return;
+    showToast({ message: t('backup.restored'), tone: 'success' });
+    if (isOnboarding) closeScreen();
   }
 
   function renderFooter(): ReactNode {
@@ -44,6 +52,15 @@ export function BackupScreen(): ReactNode {
         <TaskProgress label={t('backup.validating')} progress={progress} onCancel={cancelRestore} />
       );
     }
+    if (isOnboarding) {
+      return (
+        <Button
+          icon="folder-open-outline"
+          label={t('backup.restore')}
+          onPress={restoration.pickBackup}
+        />
+      );
+    }
     return (
       <Button icon="share-outline" label={t('backup.create')} onPress={creation.createBackup} />
     );
@@ -51,25 +68,35 @@ export function BackupScreen(): ReactNode {
 
   return (
     <StackScreen title={t('backup.title')} footer={renderFooter()}>
-      <LastBackupCard />
-      <RowGroup>
-        {TOPICS.map(({ key, icon }) => (
-          <ExplanationRow
-            key={key}
-            icon={icon}
-            title={t(`backup.${key}.title`)}
-            message={t(`backup.${key}.message`)}
-          />
-        ))}
-      </RowGroup>
-      <RowGroup>
-        <ActionRow
-          icon="folder-open-outline"
-          label={t('backup.restore')}
-          isBusy={creation.isCreating || restoration.progress !== null}
-          onPress={restoration.pickBackup}
+      {isOnboarding ? (
+        <EmptyState
+          icon="archive-outline"
+          title={t('backup.newDevice.title')}
+          message={t('backup.newDevice.message')}
         />
-      </RowGroup>
+      ) : (
+        <>
+          <LastBackupCard />
+          <RowGroup>
+            {TOPICS.map(({ key, icon }) => (
+              <ExplanationRow
+                key={key}
+                icon={icon}
+                title={t(`backup.${key}.title`)}
+                message={t(`backup.${key}.message`)}
+              />
+            ))}
+          </RowGroup>
+          <RowGroup>
+            <ActionRow
+              icon="folder-open-outline"
+              label={t('backup.restore')}
+              isBusy={creation.isCreating || restoration.progress !== null}
+              onPress={restoration.pickBackup}
+            />
+          </RowGroup>
+        </>
+      )}
       {restoration.summary && (
         <RestoreSheet
           summary={restoration.summary}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { useLayout } from '@/hooks/use-layout';
 import { useSplitView } from '@/hooks/use-split-view';
 
 import { DETAIL_SCREENS } from './detail-screens';
@@ -29,6 +30,8 @@ export function MoreRow({
   isLocked = false,
 }: MoreRowProps): ReactNode {
   const { t } = useTranslation();
+  // With large text, a long title needs the tile's width to stay in one piece.
+  const { isLargeText } = useLayout();
   const { selectedId, openDetail } = useSplitView();
 
   function handlePress(): void {
@@ -38,7 +41,9 @@ export function MoreRow({
 
   return (
     <ListRow
-      leading={<IconTile icon={icon} variant={name === 'pro' ? 'accent' : 'primary'} />}
+      leading={
+        !isLargeText && <IconTile icon={icon} variant={name === 'pro' ? 'accent' : 'primary'} />
+      }
       title={title}
       subtitle={subtitle}
       badge={isLocked ? { label: t('settings.proBadge'), tone: 'warning' } : undefined}

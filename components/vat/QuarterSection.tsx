@@ -31,7 +31,7 @@ export function QuarterSection({ overview }: QuarterSectionProps): ReactNode {
           <ListRow
             key={quarter}
             leading={<TextTile text={t('documents.vatOverview.quarter', { quarter })} />}
-            title={t(`vatOverview.months.${quarter}`)}
+            title={t(`vatOverview.months.q${quarter}`)}
             subtitle={t('vatOverview.invoiceCount', { count: invoiceCount })}
             amount={formatEuro(totalExclCents)}
             amountCaption={formatEuro(totalVatCents)}

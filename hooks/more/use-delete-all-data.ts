@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useSignOut } from '@/hooks/sync/use-sign-out';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useToast } from '@/hooks/use-toast';
 import { deleteAllData } from '@/services/data/delete-all-data';
 import { refreshStoreStatus } from '@/services/pro/refresh-store-status';
@@ -14,10 +15,11 @@ interface DataDeletion {
   isDeleting: boolean;
 }
 
-/** Without settings and a profile, the tabs' layout returns to onboarding by itself. */
+/** Closes the calling screen afterwards. The tabs beneath it then redirect to onboarding. */
 export function useDeleteAllData(): DataDeletion {
   const { t } = useTranslation();
   const dependencies = useDependencies();
+  const closeScreen = useCloseScreen();
   const signOut = useSignOut();
   const { showToast } = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -27,6 +29,7 @@ export function useDeleteAllData(): DataDeletion {
     try {
       await signOut();
       deleteAllData(dependencies);
+      closeScreen();
       clearSelections();
       setEntryFilter(null);
       // The subscription outlives the data. If the store is unreachable, the next launch asks again.

@@ -22,6 +22,10 @@ export const backup = {
     title: 'Houd het bestand voor jezelf',
     message: 'Er zit geen wachtwoord op. Je inlog en je Pro-abonnement staan er niet in.',
   },
+  newDevice: {
+    title: 'Ga verder waar je was',
+    message: 'Kies het bestand dat eindigt op ‘.notuur’. Je ziet eerst wat erin staat.',
+  },
   create: 'Back-up maken',
   creating: 'Back-up maken…',
   createFailed: {

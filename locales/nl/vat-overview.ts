@@ -5,7 +5,7 @@ export const vatOverview = {
   chartLabel: 'Omzet per kwartaal: {{values}}',
   columns: 'omzet · btw',
   perQuarter: 'Per kwartaal',
-  months: { 1: 'jan – mrt', 2: 'apr – jun', 3: 'jul – sep', 4: 'okt – dec' },
+  months: { q1: 'jan – mrt', q2: 'apr – jun', q3: 'jul – sep', q4: 'okt – dec' },
   quarterTitle: '{{quarter}}e kwartaal {{year}}',
   invoiceCount_zero: 'Geen facturen',
   invoiceCount_one: '1 factuur',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, testRouter } from 'expo-router/testing-library';
 
 import { createBackupText, createTextFile } from '@/__tests__/support/backup';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
@@ -65,6 +65,18 @@ test('restores after confirmation', async () => {
 
   expect(screen.getByText('De back-up is teruggezet')).toBeOnTheScreen();
   expect(listClients(database)).toMatchObject([{ name: 'Studio Noorderlicht' }]);
+});
+
+test('restoring on a new device leads to Uren', async () => {
+  const dependencies = await createTestDependencies();
+  dependencies.filePicker.result = createTextFile(backupText);
+  await renderApp({ dependencies });
+  testRouter.push('/backup');
+
+  await pressButton('Back-up terugzetten');
+  await pressButton('Terugzetten');
+
+  expect(screen).toHavePathname('/');
 });
 
 test('warns of an invoice number that the device has too', async () => {

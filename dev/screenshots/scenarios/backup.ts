@@ -49,4 +49,5 @@ export const scenarios: Scenario[] = [
       await capture('restored');
     },
   },
+  { name: 'backup-new-device', database: 'empty', url: '/backup' },
 ];

@@ -1,0 +1,60 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { createTestDependencies } from '@/__tests__/support/dependencies';
+import { addClient, addInvoice, addProfile } from '@/__tests__/support/factories';
+import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
+import { saveSetting } from '@/services/save-setting';
+
+async function createLightDevice() {
+  const dependencies = await createTestDependencies();
+  addProfile(dependencies);
+  addInvoice(dependencies, addClient(dependencies));
+  saveSetting(dependencies.database, 'theme', 'light');
+  return dependencies;
+}
+
+async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers();
+}
+
+test('choosing dark in Meer switches every tab', async () => {
+  await renderApp({ dependencies: await createLightDevice(), url: '/more' });
+  expect(screen.getByTestId('theme-light')).toBeOnTheScreen();
+
+  await pressControl('radio', 'Donker');
+
+  for (const name of ['Uren', 'Facturen', 'Klanten', 'Meer']) {
+    await pressControl('tab', name);
+    expect(
+      within(screen.getByTestId('theme-dark')).getByRole('heading', { name }),
+    ).toBeOnTheScreen();
+  }
+});
+
+test('the dark theme survives a restart', async () => {
+  const dependencies = await createLightDevice();
+  await renderApp({ dependencies, url: '/more' });
+  await pressControl('radio', 'Donker');
+
+  screen.unmount();
+  await renderApp({ dependencies });
+
+  expect(screen.getByTestId('theme-dark')).toBeOnTheScreen();
+});
+
+test('the PDF of an invoice sent in the dark theme stays white', async () => {
+  const lightDevice = await createLightDevice();
+  const expectedHtml = addInvoice(lightDevice, addClient(lightDevice)).html;
+  const dependencies = await createLightDevice();
+  await renderApp({ dependencies, url: '/more' });
+  await pressControl('radio', 'Donker');
+  screen.unmount();
+
+  const { id, html } = addInvoice(dependencies, addClient(dependencies));
+  await renderApp({ dependencies, url: `/invoice/${id}` });
+  await pressControl('button', 'Opnieuw delen');
+
+  expect(html).toBe(expectedHtml);
+  expect(dependencies.printer.printedDocuments[0]?.html).toContain('background:#fff');
+});
