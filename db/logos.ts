@@ -20,3 +20,7 @@ export function listLogoHashes(database: Database): string[] {
 export function storeLogo(database: Database, logo: Logo): void {
   database.insert(logos).values(logo).onConflictDoNothing().run();
 }
+
+export function deleteLogo(database: Database, hash: string): void {
+  database.delete(logos).where(eq(logos.hash, hash)).run();
+}

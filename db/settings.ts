@@ -12,6 +12,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   lastUsedClientId: null,
   storeProUntil: null,
   accountProUntil: null,
+  submittedProof: null,
   session: null,
   accountBinding: null,
   accountProfile: null,

@@ -63,6 +63,9 @@ const dark: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { light, dark };
 
+/** For drawings of a document, which is white in both themes. */
+export const PAPER_COLORS = { sheet: '#FFFFFF', line: '#E3E7EC', ink: '#0D3B66' };
+
 /** The palette under its Tailwind and CSS variable names: `onPrimary` becomes `on-primary`. */
 export function listCssColors(palette: Palette): [name: string, color: string][] {
   return Object.entries(palette).map(([token, color]) => [

@@ -28,3 +28,18 @@ export interface Billing {
   purchase(): Promise<PurchaseOutcome>;
   restore(): Promise<BillingStatus>;
 }
+
+/** What the app has learned from the store since launch. */
+export interface StoreState {
+  /** The store's latest answer, or `null` before the first. */
+  status: BillingStatus | null;
+  /** Whether a status check or the submission of its proof is under way. */
+  isRefreshing: boolean;
+}
+
+export interface ProStatus {
+  isPro: boolean;
+  isStorePro: boolean;
+  isAccountPro: boolean;
+  hasLapsed: boolean;
+}

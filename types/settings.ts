@@ -14,6 +14,8 @@ export interface DeviceSettings {
   storeProUntil: IsoTimestamp | null;
   /** The end of Pro according to the server. */
   accountProUntil: IsoTimestamp | null;
+  /** The last purchase proof that the server answered for, and the sign-in that sent it. */
+  submittedProof: { sessionId: string; token: string } | null;
   session: Session | null;
   accountBinding: AccountBinding | null;
   /** The account's profile, held back until the user chooses between it and the device's. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ProProvider } from '@/components/pro/ProProvider';
 import { DialogProvider } from '@/components/ui/DialogProvider';
 import { PortalHost } from '@/components/ui/PortalHost';
 import { ToastProvider } from '@/components/ui/ToastProvider';
@@ -20,13 +21,15 @@ export function AppProviders({ children }: AppProvidersProps): ReactNode {
   return (
     <AppFrame themePreference={themePreference}>
       <SyncProvider>
-        <KeyboardProvider>
-          <ToastProvider>
-            <DialogProvider>
-              <PortalHost>{children}</PortalHost>
-            </DialogProvider>
-          </ToastProvider>
-        </KeyboardProvider>
+        <ProProvider>
+          <KeyboardProvider>
+            <ToastProvider>
+              <DialogProvider>
+                <PortalHost>{children}</PortalHost>
+              </DialogProvider>
+            </ToastProvider>
+          </KeyboardProvider>
+        </ProProvider>
       </SyncProvider>
     </AppFrame>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +7,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useLayout } from '@/hooks/use-layout';
 import { useSplitView } from '@/hooks/use-split-view';
 
-import { DETAIL_SCREENS } from './detail-screens';
+import type { DetailName } from './detail-screens';
 
 interface MoreRowProps {
-  /** A route in app/(stack)/. On a tablet it opens beside the list if it is in `DETAIL_SCREENS`. */
-  name: string;
+  name: DetailName;
   /** The screen that a press opens, if it is not `name`. */
-  target?: string;
+  target?: DetailName;
   icon: IconName;
   title: string;
   subtitle: string;
@@ -34,11 +32,6 @@ export function MoreRow({
   const { isLargeText } = useLayout();
   const { selectedId, openDetail } = useSplitView();
 
-  function handlePress(): void {
-    if (target in DETAIL_SCREENS) openDetail(target, `/${target}`);
-    else router.push(`/${target}`);
-  }
-
   return (
     <ListRow
       leading={
@@ -49,7 +42,7 @@ export function MoreRow({
       badge={isLocked ? { label: t('settings.proBadge'), tone: 'warning' } : undefined}
       hasChevron
       isSelected={selectedId === name}
-      onPress={handlePress}
+      onPress={() => openDetail(target, `/${target}`)}
     />
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/RowGroup';
-import { formatDate, getToday } from '@/domain/dates';
 import { useProStatus } from '@/hooks/pro/use-pro-status';
 import { useAccountState } from '@/hooks/sync/use-account-state';
 
@@ -10,7 +9,7 @@ import { MoreRow } from './MoreRow';
 
 export function ProRows(): ReactNode {
   const { t } = useTranslation();
-  const { isPro, proUntil } = useProStatus();
+  const { isPro } = useProStatus();
   const account = useAccountState();
 
   function getAccountSubtitle(): string {
@@ -40,11 +39,7 @@ export function ProRows(): ReactNode {
         name="pro"
         icon="star"
         title={t('settings.pro.title')}
-        subtitle={
-          isPro && proUntil
-            ? t('settings.pro.active', { date: formatDate(getToday(new Date(proUntil))) })
-            : t('settings.pro.subtitle')
-        }
+        subtitle={t(isPro ? 'settings.pro.active' : 'settings.pro.subtitle')}
       />
     </RowGroup>
   );

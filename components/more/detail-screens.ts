@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { AccountScreen } from '@/components/account/AccountScreen';
 import { BackupScreen } from '@/components/backup/BackupScreen';
 import { HoursCriterionScreen } from '@/components/entries/HoursCriterionScreen';
 import { HandoverScreen } from '@/components/handover/HandoverScreen';
+import { LogoScreen } from '@/components/pro/LogoScreen';
+import { ProScreen } from '@/components/pro/ProScreen';
 import { ProfileScreen } from '@/components/profile/ProfileScreen';
 import { VatOverviewScreen } from '@/components/vat/VatOverviewScreen';
 
@@ -16,6 +19,9 @@ export const DETAIL_SCREENS = {
   'hours-criterion': HoursCriterionScreen,
   handover: HandoverScreen,
   backup: BackupScreen,
+  logo: LogoScreen,
+  account: AccountScreen,
+  pro: ProScreen,
   privacy: PrivacyScreen,
   'delete-data': DeleteDataScreen,
 } satisfies Record<string, ComponentType>;

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
+import { useProEngine } from '@/context/pro-engine-context';
 import { useSignOut } from '@/hooks/sync/use-sign-out';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useToast } from '@/hooks/use-toast';
 import { deleteAllData } from '@/services/data/delete-all-data';
-import { refreshStoreStatus } from '@/services/pro/refresh-store-status';
 import { setEntryFilter } from '@/store/entry-filter-store';
 import { clearSelections } from '@/store/selection-store';
 
@@ -20,6 +20,7 @@ export function useDeleteAllData(): DataDeletion {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const closeScreen = useCloseScreen();
+  const proEngine = useProEngine();
   const signOut = useSignOut();
   const { showToast } = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -33,7 +34,7 @@ export function useDeleteAllData(): DataDeletion {
       clearSelections();
       setEntryFilter(null);
       // The subscription outlives the data. If the store is unreachable, the next launch asks again.
-      refreshStoreStatus(dependencies).catch(() => undefined);
+      void proEngine.refresh();
     } catch {
       showToast({ message: t('settings.deleteData.failed'), tone: 'danger' });
     } finally {

@@ -19,7 +19,7 @@ export const settings = {
     subtitle: 'Telefoon en tablet gelijk',
     expired: 'Log opnieuw in',
   },
-  pro: { title: 'Notuur Pro', subtitle: 'Logo en sync', active: 'Actief tot {{date}}' },
+  pro: { title: 'Notuur Pro', subtitle: 'Logo en sync', active: 'Actief' },
   theme: { title: 'Thema', system: 'Systeem', light: 'Licht', dark: 'Donker' },
   version: 'Notuur, versie {{version}}',
   privacy: {

@@ -1,6 +1,8 @@
 import { listLogoHashes } from '@/db/logos';
 import { getProfile } from '@/db/profile';
 import { getSetting } from '@/db/settings';
+import { saveSetting } from '@/services/save-setting';
+import type { ProStatus } from '@/types/billing';
 import type { Database } from '@/types/database';
 import type { IsoTimestamp } from '@/types/records';
 
@@ -12,9 +14,33 @@ export function getProUntil(database: Database): IsoTimestamp | null {
   return Date.parse(storeEnd) > Date.parse(accountEnd) ? storeEnd : accountEnd;
 }
 
+export function isInFuture(timestamp: IsoTimestamp | null, now: Date): boolean {
+  return timestamp !== null && Date.parse(timestamp) > now.getTime();
+}
+
 export function isProActive(database: Database, now: Date): boolean {
-  const proUntil = getProUntil(database);
-  return proUntil !== null && Date.parse(proUntil) > now.getTime();
+  return isInFuture(getProUntil(database), now);
+}
+
+export function getProStatus(database: Database, now: Date): ProStatus {
+  const isStorePro = isInFuture(getSetting(database, 'storeProUntil'), now);
+  const isAccountPro = isInFuture(getSetting(database, 'accountProUntil'), now);
+  const isPro = isStorePro || isAccountPro;
+  return { isPro, isStorePro, isAccountPro, hasLapsed: !isPro && getProUntil(database) !== null };
+}
+
+/**
+ * Stores the store's end of Pro. Google Play omits a lapsed subscription, so `null` caps the stored
+ * time at `now` and keeps the evidence of the lapse.
+ */
+export function saveStoreProUntil(
+  database: Database,
+  reportedEnd: IsoTimestamp | null,
+  now: Date,
+): void {
+  const storedEnd = getSetting(database, 'storeProUntil');
+  const end = reportedEnd ?? (isInFuture(storedEnd, now) ? now.toISOString() : storedEnd);
+  if (end !== storedEnd) saveSetting(database, 'storeProUntil', end);
 }
 
 /** Returns the logo for a new document: none without Pro, or while its file is still syncing. */

@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+
+import { emailFormSchema, type EmailFormValues } from '@/domain/schemas/email';
+import { useAccountActions } from '@/hooks/sync/use-account-actions';
+import { getErrorCode } from '@/services/account/errors';
+
+import { describeServerError } from './describe-server-error';
+
+interface EmailForm {
+  control: Control<EmailFormValues, unknown, { email: string }>;
+  submit: () => Promise<void>;
+  isSubmitting: boolean;
+  /** A failure that the address is not the cause of. */
+  failureMessage: string | null;
+}
+
+export function useEmailForm(initialEmail: string, onCodeSent: (email: string) => void): EmailForm {
+  const { requestCode } = useAccountActions();
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  });
+
+  async function sendCode({ email }: { email: string }): Promise<void> {
+    try {
+      await requestCode(email);
+      onCodeSent(email);
+    } catch (error) {
+      if (getErrorCode(error) === 'invalid') {
+        setError('email', { message: 'validation.emailInvalid' });
+      } else setFailureMessage(describeServerError(error));
+    }
+  }
+
+  async function submit(): Promise<void> {
+    // A second request would invalidate the code of the first.
+    if (formState.isSubmitting) return;
+    setFailureMessage(null);
+    await handleSubmit(sendCode)();
+  }
+
+  return { control, submit, isSubmitting: formState.isSubmitting, failureMessage };
+}
