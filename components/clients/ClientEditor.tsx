@@ -37,7 +37,9 @@ export function ClientEditor({ client, focusField, pickerId }: ClientEditorProps
 
   // Only a reverse-charge invoice asks for the client's VAT ID.
   const zeroRateReason = focusField === 'vatId' ? 'reverseCharge' : null;
-  const missingFields = findMissingClientFields(values, zeroRateReason);
+  const missingFields = findMissingClientFields(values, zeroRateReason, {
+    isEInvoice: focusField === 'kvk',
+  });
   useMissingFieldErrors(form, focusField, missingFields);
 
   async function handleSave(output: ClientEditorOutput): Promise<void> {

@@ -2,7 +2,7 @@ import type { ClientSnapshot, ProfileSnapshot, ZeroRateReason } from '@/types/in
 
 // Both lists are in the order of their form, so that the first missing field is the topmost.
 const PROFILE_FIELDS = ['tradeName', 'street', 'postcode', 'city', 'kvk', 'vatId', 'iban'] as const;
-const CLIENT_FIELDS = ['name', 'street', 'postcode', 'city', 'vatId'] as const;
+const CLIENT_FIELDS = ['name', 'street', 'postcode', 'city', 'kvk', 'vatId'] as const;
 
 export type RequiredProfileField = (typeof PROFILE_FIELDS)[number];
 export type RequiredClientField = (typeof CLIENT_FIELDS)[number];
@@ -19,6 +19,7 @@ export function findMissingProfileFields(
 export function findMissingClientFields(
   client: ClientSnapshot,
   zeroRateReason: ZeroRateReason | null,
+  { isEInvoice = false } = {},
 ): RequiredClientField[] {
   const isRequired: Record<RequiredClientField, boolean> = {
     name: true,
@@ -26,6 +27,7 @@ export function findMissingClientFields(
     // Not every country has postcodes.
     postcode: client.country === 'NL',
     city: true,
+    kvk: isEInvoice && client.country === 'NL',
     vatId: zeroRateReason === 'reverseCharge',
   };
   return CLIENT_FIELDS.filter((field) => !client[field] && isRequired[field]);
