@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Spinner } from '@/components/ui/Spinner';
@@ -23,44 +23,30 @@ export function DocumentPreview({ html, logoHash }: DocumentPreviewProps): React
   const { t } = useTranslation();
   const { DocumentView } = useDependencies();
   const { result, retry } = useStandaloneHtml(html, logoHash);
-  const [height, setHeight] = useState<number | null>(null);
+  const [pageWidth, setPageWidth] = useState(READABLE_WIDTH);
 
-  if (result.status === 'loading') {
-    return (
-      <View className="flex-1 items-center justify-center">
-        <Spinner size="large" />
-      </View>
-    );
-  }
-
-  if (result.status === 'loaded') {
-    const maxWidth =
-      height === null
-        ? READABLE_WIDTH
-        : Math.max((height - GUTTER) * A4_ASPECT_RATIO, MIN_PAGE_WIDTH);
-    return (
-      <View
-        className="flex-1 items-center px-4"
-        onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      >
-        <View className="w-full flex-1" style={{ maxWidth }}>
-          <DocumentView html={result.html} accessibilityLabel={t('invoiceEditor.document.label')} />
-        </View>
-      </View>
-    );
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const fittedWidth = (nativeEvent.layout.height - GUTTER) * A4_ASPECT_RATIO;
+    setPageWidth(Math.max(fittedWidth, MIN_PAGE_WIDTH));
   }
 
   return (
-    <ScrollView contentContainerClassName="grow px-4">
-      <ErrorState
-        title={t('invoiceEditor.document.failedTitle')}
-        message={
-          result.status === 'missingLogo'
-            ? t('invoiceEditor.document.missingLogoMessage')
-            : t('invoiceEditor.document.failedMessage')
-        }
-        onRetry={retry}
-      />
-    </ScrollView>
+    <View className="flex-1 justify-center px-4" onLayout={handleLayout}>
+      {result.status === 'loading' && <Spinner size="large" />}
+      {result.status === 'loaded' && (
+        <View className="w-full flex-1 self-center" style={{ maxWidth: pageWidth }}>
+          <DocumentView html={result.html} accessibilityLabel={t('invoiceEditor.document.label')} />
+        </View>
+      )}
+      {(result.status === 'failed' || result.status === 'missingLogo') && (
+        <ScrollView contentContainerClassName="grow">
+          <ErrorState
+            title={t('invoiceEditor.document.failedTitle')}
+            message={t(`invoiceEditor.document.${result.status}Message`)}
+            onRetry={retry}
+          />
+        </ScrollView>
+      )}
+    </View>
   );
 }

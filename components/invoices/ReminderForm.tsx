@@ -79,6 +79,7 @@ export function ReminderForm({ details }: ReminderFormProps): ReactNode {
         name="body"
         label={t('invoices.reminder.bodyLabel')}
         multiline
+        isTall
       />
       <RowGroup>
         <ListRow

@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'classNam
   suffix?: string;
   /** Shows the value at the size of a key amount. */
   isLarge?: boolean;
+  /** For a `multiline` field that holds a whole letter. It grows without a limit. */
+  isTall?: boolean;
   ref?: Ref<TextInput | null>;
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   prefix,
   suffix,
   isLarge = false,
+  isTall = false,
   ref,
   multiline = false,
   returnKeyType = multiline ? 'default' : 'next',
@@ -83,7 +86,7 @@ export function TextField({
             className={mergeClasses(
               'min-h-7 min-w-0 flex-1 px-0 py-0.5 text-text',
               isLarge ? 'font-inter-bold text-[28px]' : 'font-inter-regular text-[16px]',
-              multiline && 'max-h-48 min-h-[72px]',
+              multiline && (isTall ? 'min-h-[340px]' : 'max-h-48 min-h-[72px]'),
             )}
             {...inputProps}
           />

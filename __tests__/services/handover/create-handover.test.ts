@@ -137,3 +137,14 @@ test('leaves no file when printing fails', async () => {
   await expect(createHandover(device, YEAR)).rejects.toThrow('disk full');
   expect(device.files.listFileNames()).toEqual([]);
 });
+
+test('completes an e-invoice with a KvK number that was filled in after sending', async () => {
+  const { device } = await createDevice();
+  const client = addClient(device, { kvk: '' });
+  addInvoice(device, client);
+  saveRecords(device, 'client', [{ ...client, kvk: '11223344' }]);
+
+  const { omissions } = await createAndUnzip(device);
+
+  expect(omissions).toEqual([]);
+});
