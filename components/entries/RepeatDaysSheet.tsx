@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FooterResult } from '@/components/ui/FooterResult';
@@ -51,7 +52,7 @@ export function RepeatDaysSheet({ source, onClose, onRepeated }: RepeatDaysSheet
       title={t('entries.repeat.daysTitle')}
       onClose={onClose}
       footer={
-        <>
+        <View className="gap-3 pt-2">
           <FooterResult
             label={formatEntryTitle(entry)}
             caption={formatEntryWork(entry)}
@@ -66,7 +67,7 @@ export function RepeatDaysSheet({ source, onClose, onRepeated }: RepeatDaysSheet
             isDisabled={dates.length === 0}
             onPress={handleConfirm}
           />
-        </>
+        </View>
       }
     >
       <MonthCalendar

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { joinLabels } from '@/components/ui/join-labels';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -49,7 +48,6 @@ export function RepeatSuggestionsSheet({
           return (
             <ListRow
               key={entry.id}
-              leading={<IconTile icon="repeat" />}
               title={formatEntryTitle(entry)}
               subtitle={formatEntryWork(entry)}
               accessibilityLabel={t('entries.repeat.todayLabel', { entry: name })}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatWeekday, getClockTime, getToday } from '@/domain/dates';
 import { formatElapsedTime, type RunningTimer } from '@/domain/entries/timer';
@@ -27,10 +26,9 @@ export function TimerCard({ timer, onStop }: TimerCardProps): ReactNode {
   const time = startDate === useToday() ? startTime : `${formatWeekday(startDate)} ${startTime}`;
 
   return (
-    <Card className="flex-row flex-wrap items-center gap-3 px-3.5 py-3">
-      <IconTile icon="stopwatch-outline" variant="accent" />
-      <View accessible role="timer" className="min-w-20 flex-1">
-        <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
+    <Card className="flex-row flex-wrap items-center gap-2 border-2 border-accent py-2.5 pl-4 pr-3">
+      <View accessible role="timer" className="max-w-full grow">
+        <Text variant="heading" isTabular>
           {formatElapsedTime(elapsedSeconds)}
         </Text>
         <Text variant="caption" tone="secondary">

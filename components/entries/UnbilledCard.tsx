@@ -55,7 +55,7 @@ export function UnbilledCard({ unbilled, clientId }: UnbilledCardProps): ReactNo
         <Pressable
           role="button"
           onPress={handleOpenConcepts}
-          className="-my-3 min-h-11 flex-row items-center gap-1.5 active:opacity-70"
+          className="-my-3 min-h-11 flex-row items-center gap-1.5 py-3 active:opacity-70"
         >
           <Icon name="document-text-outline" size={16} tone="onSummary" />
           <Text variant="captionStrong" tone="onSummary" className="shrink">

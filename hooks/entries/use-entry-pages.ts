@@ -3,7 +3,12 @@ import { useMemo, useState } from 'react';
 import { getRevision } from '@/db/commits';
 import type { EntryListItem } from '@/domain/entries/list-items';
 import { useQuery } from '@/hooks/use-query';
-import { loadFirstPage, loadNextPage, refreshVisiblePages } from '@/services/entries/entry-pages';
+import {
+  listLoadedItems,
+  loadFirstPage,
+  loadNextPage,
+  refreshVisiblePages,
+} from '@/services/entries/entry-pages';
 import type { IsoDate } from '@/types/records';
 
 interface EntryPages {
@@ -25,7 +30,7 @@ export function useEntryPages(clientId: string | null): EntryPages {
   if (loaded !== storedPages) setStoredPages(loaded);
 
   return {
-    items: useMemo(() => loaded.pages.flatMap((page) => page.items), [loaded]),
+    items: useMemo(() => listLoadedItems(loaded), [loaded]),
     loadMore: () => setStoredPages((pages) => loadNextPage(revision, pages)),
     setVisibleWeek: (weekStart) =>
       setVisibleIndex(loaded.pages.findIndex((page) => page.from <= weekStart)),

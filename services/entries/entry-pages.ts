@@ -74,3 +74,8 @@ export function refreshVisiblePages(
   }
   return { clientId, pages };
 }
+
+export function listLoadedItems({ pages }: LoadedPages): EntryListItem[] {
+  // `concat` copies whole arrays, several times faster than `flatMap` for thousands of items.
+  return new Array<EntryListItem>().concat(...pages.map((page) => page.items));
+}
