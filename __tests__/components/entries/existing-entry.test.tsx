@@ -21,9 +21,10 @@ async function openEntry(fields = {}) {
   return { dependencies, client, entry };
 }
 
-async function commitChange(write: () => unknown) {
-  act(() => void write());
+async function commitChange<T>(write: () => T) {
+  const result = await act(async () => write());
   await advanceTimers();
+  return result;
 }
 
 test('keeps the stored price', async () => {
@@ -120,11 +121,11 @@ test('saving restores an entry that was deleted meanwhile', async () => {
 test('becomes read-only when it is invoiced, and links to the invoice', async () => {
   const { dependencies, client } = await openEntry();
 
-  await commitChange(() => addInvoice(dependencies, client));
+  const invoice = await commitChange(() => addInvoice(dependencies, client));
   expect(screen.queryByRole('button', { name: 'Opslaan' })).toBeNull();
   await pressButton('Bekijk de factuur');
 
-  expect(screen.getPathname()).toMatch(/^\/invoice\/.+/);
+  expect(screen).toHavePathname(`/invoice/${invoice.id}`);
 });
 
 test('warns that another client takes the entry out of its concept', async () => {
