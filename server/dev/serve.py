@@ -9,6 +9,8 @@ from django.core.management import call_command
 
 from dev.database import create_database_if_missing
 
+# Every interface by default, so that a phone can connect.
+HOST = os.environ.get("DEV_SERVER_HOST", "0.0.0.0")
 PORT = 8000
 
 
@@ -26,7 +28,7 @@ def main() -> None:
     print(f"Server starting on port {PORT}. Sign-in codes are printed here.", flush=True)
     uvicorn.run(
         "config.asgi:application",
-        host="0.0.0.0",
+        host=HOST,
         port=PORT,
         lifespan="off",
         log_level="warning",
