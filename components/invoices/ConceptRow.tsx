@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { InitialsTile } from '@/components/ui/InitialsTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatDate } from '@/domain/dates';
 import { formatEuro } from '@/domain/money';
 import { getConceptSelectionId } from '@/hooks/invoices/selection-ids';
 import { useSplitView } from '@/hooks/use-split-view';
-import { joinDetails } from '@/locales/format-entry';
 import type { ListedConcept } from '@/types/invoice-list';
 
+import { formatRowSubtitle } from './row-subtitle';
 import { getStatusBadge } from './status-badge';
 
 interface ConceptRowProps {
@@ -26,7 +25,7 @@ export function ConceptRow({ concept }: ConceptRowProps): ReactNode {
     <ListRow
       leading={<InitialsTile name={clientName} />}
       title={clientName}
-      subtitle={joinDetails(t('invoices.list.conceptNumber'), formatDate(invoiceDate))}
+      subtitle={formatRowSubtitle(t('invoices.list.conceptNumber'), invoiceDate)}
       amount={totalCents === undefined ? undefined : formatEuro(totalCents)}
       badge={getStatusBadge({ type: 'concept' })}
       isSelected={selectionId === selectedId}

@@ -25,15 +25,14 @@ export function CreditNotePreview({ details }: CreditNotePreviewProps): ReactNod
   const { content, html, hasChanged, isIssuedHere, isSending, send } =
     useCreditNotePreview(invoice);
   const title = t('invoices.creditNote.title');
-  const [existingCreditNote] = creditNotes;
 
-  if (invoice.creditOfId || (existingCreditNote && !isIssuedHere)) {
+  if (invoice.creditOfId || (creditNotes.length > 0 && !isIssuedHere)) {
     const cause = invoice.creditOfId ? 'notCreditable' : 'alreadyCredited';
     return (
       <StackScreen title={title}>
         <NothingToDoState
           title={t(`invoices.creditNote.${cause}Title`)}
-          message={t(`invoices.creditNote.${cause}Message`, { number: existingCreditNote?.number })}
+          message={t(`invoices.creditNote.${cause}Message`)}
         />
       </StackScreen>
     );

@@ -36,10 +36,10 @@ export function InvoiceDetailScreen({ invoiceId }: InvoiceDetailScreenProps): Re
       <InvoiceNotices details={details} />
       <CreditLinks details={details} />
       <InvoiceActions details={details} />
+      <PaymentRows invoice={invoice} />
       <InvoiceLines invoice={invoice} />
       <InvoiceTotals invoice={invoice} />
       <InvoiceFacts invoice={invoice} />
-      <PaymentRows invoice={invoice} />
       <InvoiceParties invoice={invoice} />
     </StackScreen>
   );

@@ -8,6 +8,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { NEW_INVOICE_SELECTION_ID } from '@/hooks/invoices/selection-ids';
 import { useInvoiceList } from '@/hooks/invoices/use-invoice-list';
 import { useSplitView } from '@/hooks/use-split-view';
+import { setInvoiceFilter } from '@/store/invoice-filter-store';
 
 import { InvoiceListView } from './InvoiceListView';
 
@@ -18,6 +19,8 @@ export function InvoiceListScreen(): ReactNode {
   const isFirstUse = list.years.length === 0;
 
   function handleAdd(): void {
+    // Any other filter could hide the new invoice or concept.
+    setInvoiceFilter('all');
     openDetail(NEW_INVOICE_SELECTION_ID, '/invoice/new');
   }
 

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 
 import { InitialsTile } from '@/components/ui/InitialsTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatDate } from '@/domain/dates';
 import { getInvoiceStatus } from '@/domain/invoice/status';
 import { formatEuro } from '@/domain/money';
 import { useSplitView } from '@/hooks/use-split-view';
-import { joinDetails } from '@/locales/format-entry';
 import type { ListedInvoice } from '@/types/invoice-list';
 import type { IsoDate } from '@/types/records';
 
+import { formatRowSubtitle } from './row-subtitle';
 import { getStatusBadge } from './status-badge';
 
 interface InvoiceRowProps {
@@ -24,7 +23,7 @@ export function InvoiceRow({ invoice, today }: InvoiceRowProps): ReactNode {
     <ListRow
       leading={<InitialsTile name={invoice.clientName} />}
       title={invoice.clientName}
-      subtitle={joinDetails(invoice.number, formatDate(invoice.invoiceDate))}
+      subtitle={formatRowSubtitle(invoice.number, invoice.invoiceDate)}
       amount={formatEuro(invoice.totalCents)}
       badge={getStatusBadge(getInvoiceStatus(invoice, today))}
       isSelected={invoice.id === selectedId}

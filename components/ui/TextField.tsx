@@ -86,7 +86,7 @@ export function TextField({
             className={mergeClasses(
               'min-h-7 min-w-0 flex-1 px-0 py-0.5 text-text',
               isLarge ? 'font-inter-bold text-[28px]' : 'font-inter-regular text-[16px]',
-              multiline && (isTall ? 'min-h-[340px]' : 'max-h-48 min-h-[72px]'),
+              multiline && (isTall ? 'min-h-[360px]' : 'max-h-48 min-h-[72px]'),
             )}
             {...inputProps}
           />

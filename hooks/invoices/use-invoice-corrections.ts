@@ -5,8 +5,8 @@ import { useDependencies } from '@/context/DependenciesProvider';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useDialog } from '@/hooks/use-dialog';
 import { useReplaceScreen } from '@/hooks/use-replace-screen';
-import { useToast } from '@/hooks/use-toast';
 import { rebillInvoice } from '@/services/invoices/rebill-invoice';
+import { setInvoiceFilter } from '@/store/invoice-filter-store';
 
 import { getConceptSelectionId } from './selection-ids';
 import type { InvoiceDetails } from './use-invoice-details';
@@ -22,7 +22,6 @@ export function useInvoiceCorrections({ invoice, status }: InvoiceDetails): Invo
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const { confirm, showMessage } = useDialog();
-  const { showToast } = useToast();
   const attemptWrite = useAttemptWrite();
   const replaceScreen = useReplaceScreen();
 
@@ -40,7 +39,7 @@ export function useInvoiceCorrections({ invoice, status }: InvoiceDetails): Invo
 
     attemptWrite(() => {
       const conceptId = rebillInvoice(dependencies, invoice);
-      showToast({ message: t('invoices.rebill.created') });
+      setInvoiceFilter('all');
       replaceScreen(getConceptSelectionId(conceptId), `/concept/${conceptId}`);
     });
   }

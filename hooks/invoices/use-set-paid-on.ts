@@ -32,9 +32,9 @@ export function useSetPaidOn(invoice: Invoice): (paidOn: IsoDate | null) => void
     if (!writePaidOn(paidOn)) return;
     dependencies.haptics.notifySuccess();
     showToast({
-      message: t(paidOn ? 'invoices.payment.markedPaid' : 'invoices.payment.markedUnpaid', {
-        date: paidOn && formatDate(paidOn),
-      }),
+      message: paidOn
+        ? t('invoices.payment.markedPaid', { date: formatDate(paidOn) })
+        : t('invoices.payment.markedUnpaid'),
       onUndo: () => writePaidOn(invoice.paidOn),
     });
   };

@@ -91,9 +91,9 @@ export const invoices = {
     send: 'Verstuur creditnota',
     changedTitle: 'De creditnota is intussen veranderd',
     changedMessage:
-      'Dit wordt nu creditnota {{number}} van {{date}}. Controleer hem en verstuur hem dan.',
+      'Dit wordt nu creditnota {{number}}, met de datum {{date}}. Klopt dat? Verstuur hem dan.',
     alreadyCreditedTitle: 'Al gecrediteerd',
-    alreadyCreditedMessage: 'Deze factuur heeft al een creditnota: {{number}}.',
+    alreadyCreditedMessage: 'Deze factuur heeft al een creditnota. Je vindt hem bij de factuur.',
     notCreditableTitle: 'Dit is al een creditnota',
     notCreditableMessage: 'Die kun je niet crediteren. Maak zo nodig een nieuwe factuur.',
   },
@@ -101,9 +101,8 @@ export const invoices = {
     action: 'Opnieuw factureren',
     confirmTitle: 'Opnieuw factureren?',
     confirmMessage:
-      'De uren gaan voorgoed los van deze factuur, zodat je ze kunt verbeteren. Je krijgt een concept met dezelfde regels, het kenmerk en de opmerking.',
+      'De uren gaan voorgoed los van deze factuur, zodat je ze bij Uren kunt verbeteren. Je krijgt een concept met dezelfde regels, het kenmerk en de opmerking.',
     confirm: 'Maak concept',
-    created: 'Concept gemaakt. Je uren verbeter je bij Uren.',
   },
   reminder: {
     title: 'Herinnering',
@@ -120,7 +119,7 @@ export const invoices = {
     noMailApp:
       'Er is geen mail-app ingesteld. Deel de PDF met een andere app en plak je bericht erbij.',
     confirmTitle: 'Heb je de herinnering verstuurd?',
-    confirmMessage: 'Dan zie je bij de factuur wanneer dat was.',
+    confirmMessage: 'Dan zie je de datum bij de factuur.',
     confirmSent: 'Ja, verstuurd',
     confirmNotSent: 'Nog niet',
     sent: 'Herinnering verstuurd',
@@ -132,7 +131,7 @@ export const invoices = {
   ubl: {
     action: 'E-factuur',
     actionLabel: 'Deel als e-factuur (UBL)',
-    missingTitle: 'Er ontbreekt iets voor de e-factuur',
+    missingTitle: 'E-factuur niet compleet',
     missingMessage_one: 'Een e-factuur (UBL) heeft ook {{fields}} nodig.',
     missingMessage_other: 'Een e-factuur (UBL) heeft ook deze gegevens nodig: {{fields}}.',
     fillAdvice: 'Vul dat in en deel de e-factuur daarna opnieuw. De PDF verandert niet.',

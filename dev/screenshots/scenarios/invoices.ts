@@ -26,8 +26,8 @@ export const scenarios: Scenario[] = [
   {
     ...SAMPLE,
     name: 'invoices-filter',
-    async run({ tap, capture, executeSql }) {
-      await tap('2026');
+    async run({ page, tap, capture, executeSql }) {
+      await page.getByRole('button', { name: '2026', exact: true }).click();
       await capture('year');
       await tap('Onbetaald');
       await capture('outstanding');
