@@ -42,7 +42,6 @@ export function ProOffer(): ReactNode {
           />
         ))}
       </RowGroup>
-      <SubscriptionTerms />
       <RowGroup>
         <ActionRow
           icon="refresh"
@@ -58,9 +57,10 @@ export function ProOffer(): ReactNode {
           />
         )}
       </RowGroup>
-      <Text variant="caption" tone="secondary" className="px-1">
+      <Text variant="caption" tone="secondary" className="px-1 text-center">
         {t('pro.otherPlatform')}
       </Text>
+      <SubscriptionTerms />
     </StackScreen>
   );
 }

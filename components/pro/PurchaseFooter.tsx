@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FooterResult } from '@/components/ui/FooterResult';
+import { Notice } from '@/components/ui/Notice';
 import { useProEngine } from '@/context/pro-engine-context';
 import { useProStatus } from '@/hooks/pro/use-pro-status';
 import { usePurchase } from '@/hooks/pro/use-purchase';
@@ -14,7 +15,7 @@ export function PurchaseFooter(): ReactNode {
   const engine = useProEngine();
   const { hasLapsed } = useProStatus();
   const { status, isRefreshing } = useBillingStore();
-  const { purchase, isPurchasing } = usePurchase();
+  const { purchase, isPurchasing, isCancelled } = usePurchase();
 
   if (status?.isPending || !status?.displayPrice) {
     const priceLabel = isRefreshing ? t('pro.price.loading') : t('common.retry');
@@ -31,6 +32,7 @@ export function PurchaseFooter(): ReactNode {
 
   return (
     <>
+      {isCancelled && <Notice message={t('pro.purchase.cancelled')} />}
       <FooterResult
         label={t('pro.price.label')}
         caption={t('pro.price.caption')}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useProEngine } from '@/context/pro-engine-context';
 import { useDialog } from '@/hooks/use-dialog';
-import { useToast } from '@/hooks/use-toast';
 
 interface Purchase {
   purchase: () => Promise<void>;
   isPurchasing: boolean;
+  isCancelled: boolean;
 }
 
 export function usePurchase(): Purchase {
@@ -16,16 +16,17 @@ export function usePurchase(): Purchase {
   const { haptics } = useDependencies();
   const engine = useProEngine();
   const { showMessage } = useDialog();
-  const { showToast } = useToast();
+  const [isCancelled, setIsCancelled] = useState(false);
   const [isPurchasing, setIsPurchasing] = useState(false);
 
   async function purchase(): Promise<void> {
+    setIsCancelled(false);
     setIsPurchasing(true);
     const outcome = await engine.purchase().catch(() => 'failed' as const);
     setIsPurchasing(false);
 
     if (outcome === 'purchased') haptics.notifySuccess();
-    if (outcome === 'cancelled') showToast({ message: t('pro.purchase.cancelled') });
+    if (outcome === 'cancelled') setIsCancelled(true);
     if (outcome === 'failed' || outcome === 'unconfirmed') {
       await showMessage({
         title: t(`pro.purchase.${outcome}.title`),
@@ -34,5 +35,5 @@ export function usePurchase(): Purchase {
     }
   }
 
-  return { purchase, isPurchasing };
+  return { purchase, isPurchasing, isCancelled };
 }

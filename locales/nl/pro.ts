@@ -5,7 +5,7 @@ export const pro = {
     offerMessage: 'Uren, facturen en het btw-overzicht blijven gratis en onbeperkt.',
     activeTitle: 'Je hebt Pro',
     throughStore: 'Je abonnement loopt via {{store}}.',
-    throughAccount: 'Via je account. Op dit apparaat betaal je niets extra.',
+    throughAccount: 'Via je account. Hier betaal je niets extra.',
     periodEnd: 'Huidige periode tot {{date}}',
   },
   stores: { apple: 'de App Store', google: 'Google Play' },
@@ -15,11 +15,15 @@ export const pro = {
     copy: { title: 'Telefoon kwijt?', message: 'Log in en haal alles terug' },
   },
   setUp: { logo: 'Kies of wijzig je logo', sync: 'Houd je apparaten gelijk' },
-  price: { label: 'Per maand', caption: 'Maandelijks opzegbaar', loading: 'Prijs ophalen' },
+  price: {
+    label: 'Per maand',
+    caption: 'Verlengt automatisch, maandelijks opzegbaar',
+    loading: 'Prijs ophalen',
+  },
   purchase: {
     action: 'Neem Pro',
     renewAction: 'Neem Pro opnieuw',
-    cancelled: 'Aankoop geannuleerd. Je hebt niets betaald.',
+    cancelled: 'Aankoop geannuleerd. Er is niets betaald.',
     failed: {
       title: 'De aankoop is niet gelukt',
       message: 'Controleer je verbinding en je betaalmethode, en probeer het opnieuw.',
@@ -85,7 +89,7 @@ export const pro = {
       title: 'Je logo op elke factuur',
       message: 'Met Notuur Pro staat je eigen logo bovenaan je facturen.',
       lapsedMessage:
-        'Je Pro is verlopen, dus nieuwe facturen krijgen geen logo. Verstuurde facturen houden het hunne.',
+        'Je Pro is verlopen, dus nieuwe facturen krijgen geen logo. Verstuurde facturen veranderen niet.',
     },
     noProfile: {
       title: 'Eerst je bedrijfsgegevens',
@@ -109,7 +113,7 @@ export const pro = {
     replace: 'Kies een ander logo',
     remove: 'Logo verwijderen',
     removeTitle: 'Logo verwijderen?',
-    removeMessage: 'Nieuwe facturen krijgen geen logo meer. Verstuurde facturen houden het hunne.',
+    removeMessage: 'Nieuwe facturen krijgen geen logo meer. Verstuurde facturen veranderen niet.',
     openSettings: 'Open Instellingen',
     permissionDenied: {
       title: 'Geen toegang tot je foto’s',
@@ -118,7 +122,7 @@ export const pro = {
     tooLarge: {
       title: 'Deze afbeelding is te groot',
       message:
-        'Ook verkleind is ze groter dan {{megabytes}} MB. Snijd haar bij of kies een andere.',
+        'Ook verkleind is het bestand groter dan {{megabytes}} MB. Kies een andere afbeelding.',
     },
     unreadable: {
       title: 'Deze afbeelding is niet opgeslagen',
