@@ -39,7 +39,7 @@ export const scenarios: Scenario[] = [
     name: 'invoices-empty',
     database: 'empty',
     async run({ tap, navigate, capture }) {
-      await tap('Alle stappen overslaan');
+      await tap('Overslaan');
       await navigate('/invoices');
       await capture();
       await navigate('/invoice/unknown');
