@@ -61,6 +61,7 @@ CREATE TABLE `pending_changes` (
 	PRIMARY KEY(`record_type`, `record_id`)
 );
 --> statement-breakpoint
+CREATE INDEX `pending_changes_by_refusal` ON `pending_changes` (`refusal`) WHERE refusal is not null;--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
@@ -88,7 +89,7 @@ CREATE TABLE `entries` (
 --> statement-breakpoint
 CREATE INDEX `entries_by_date` ON `entries` (`deleted`,`date`);--> statement-breakpoint
 CREATE INDEX `entries_by_client` ON `entries` (`deleted`,`client_id`,`date`);--> statement-breakpoint
-CREATE INDEX `entries_by_status` ON `entries` (`deleted`,`status`,`client_id`,`date`);--> statement-breakpoint
+CREATE INDEX `entries_by_status` ON `entries` (`deleted`,`status`,`client_id`,`date`,`unit`,`quantity_hundredths`,`price_cents`);--> statement-breakpoint
 CREATE TABLE `entry_links` (
 	`entry_id` text NOT NULL,
 	`document_id` text NOT NULL,
@@ -167,5 +168,5 @@ CREATE TABLE `invoices` (
 CREATE INDEX `invoices_by_number` ON `invoices` (`year`,`sequence`);--> statement-breakpoint
 CREATE INDEX `invoices_by_date` ON `invoices` (`invoice_date`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`);--> statement-breakpoint
-CREATE INDEX `invoices_by_credit` ON `invoices` (`credit_of_id`,`paid_on`);--> statement-breakpoint
+CREATE INDEX `invoices_by_credit` ON `invoices` (`credit_of_id`,`paid_on`,`due_date`,`total_cents`,`id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_source_concept` ON `invoices` (`source_concept_id`);

@@ -9,4 +9,3 @@ import m0001 from './0001_lock_sent_invoices.sql';
 m0001
     }
   }
-  

@@ -1,4 +1,5 @@
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Refusal } from '@/types/sync';
 import type { RecordType } from '@/types/sync-record';
@@ -18,5 +19,10 @@ export const pendingChanges = sqliteTable(
     /** Why the server did not store the record. The next local edit clears it. */
     refusal: text('refusal').$type<Refusal>(),
   },
-  (table) => [primaryKey({ columns: [table.recordType, table.recordId] })],
+  (table) => [
+    primaryKey({ columns: [table.recordType, table.recordId] }),
+    index('pending_changes_by_refusal')
+      .on(table.refusal)
+      .where(sql`refusal is not null`),
+  ],
 );

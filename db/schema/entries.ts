@@ -28,7 +28,16 @@ export const entries = sqliteTable(
   (table) => [
     index('entries_by_date').on(table.deleted, table.date),
     index('entries_by_client').on(table.deleted, table.clientId, table.date),
-    index('entries_by_status').on(table.deleted, table.status, table.clientId, table.date),
+    // It includes the amounts, so that the unbilled totals read no table row.
+    index('entries_by_status').on(
+      table.deleted,
+      table.status,
+      table.clientId,
+      table.date,
+      table.unit,
+      table.quantityHundredths,
+      table.priceCents,
+    ),
   ],
 );
 

@@ -77,7 +77,14 @@ export const invoices = sqliteTable(
     index('invoices_by_number').on(table.year, table.sequence),
     index('invoices_by_date').on(table.invoiceDate),
     index('invoices_by_client').on(table.clientId),
-    index('invoices_by_credit').on(table.creditOfId, table.paidOn),
+    // It includes all that the outstanding total needs, so that the total reads no table row.
+    index('invoices_by_credit').on(
+      table.creditOfId,
+      table.paidOn,
+      table.dueDate,
+      table.totalCents,
+      table.id,
+    ),
     index('invoices_by_source_concept').on(table.sourceConceptId),
   ],
 );
