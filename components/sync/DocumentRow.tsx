@@ -19,7 +19,7 @@ export function DocumentRow({ invoice }: DocumentRowProps): ReactNode {
     <ListRow
       leading={<InitialsTile name={name} />}
       title={invoice.number}
-      subtitle={`${t(invoice.creditOfId ? 'sync.creditNote' : 'sync.invoice')} · ${name}`}
+      subtitle={invoice.creditOfId ? t('sync.creditNote') : name}
       amount={formatEuro(invoice.totalCents)}
       amountCaption={formatDate(invoice.invoiceDate)}
       onPress={() => router.push(`/invoice/${invoice.id}`)}

@@ -21,7 +21,7 @@ export function RenumberedView({ invoiceId, onShare }: RenumberedViewProps): Rea
   const closeScreen = useCloseScreen();
   const invoice = useInvoiceRecord(invoiceId);
   const creditNotes = useCreditNotes(invoiceId);
-  if (!invoice) return null;
+  if (!invoice?.previousNumber) return null;
 
   return (
     <StackScreen
@@ -31,7 +31,7 @@ export function RenumberedView({ invoiceId, onShare }: RenumberedViewProps): Rea
       <EmptyState
         icon="document-text-outline"
         accentIcon="checkmark"
-        title={t('sync.numberConflict.doneTitle', { number: invoice.number })}
+        title={t('sync.numberConflict.doneTitle')}
         message={t('sync.numberConflict.doneMessage', {
           client: invoice.clientSnapshot.name,
           previousNumber: invoice.previousNumber,

@@ -9,7 +9,7 @@ import { findInvoiceConflicts } from './invoice-conflicts';
 import type { SyncRun } from './sync-run';
 import { selectRecordsOfType } from './typed-records';
 
-const CHECK_SLICE_SIZE = 10;
+const CHECK_SLICE_SIZE = 5;
 
 /**
  * Notes the invoices that `typedRecords` concern. They are checked when the pull is complete,

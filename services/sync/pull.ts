@@ -6,6 +6,9 @@ import { applyPulledRecords } from './pulled-records';
 import { storeServerState } from './server-state';
 import type { SyncRun } from './sync-run';
 
+/** Storing a page blocks the UI thread, so pages are far smaller than the server allows. */
+const MAX_PAGE_BYTES = 128 * 1024;
+
 /** Pulls to the end. Each page commits with its cursor, so an interrupted pull resumes there. */
 export async function pullPages(run: SyncRun): Promise<void> {
   const { database, connection, onProgress } = run;
@@ -17,6 +20,7 @@ export async function pullPages(run: SyncRun): Promise<void> {
     const page = await pullChanges(connection, {
       since: getSetting(database, 'syncCursor') ?? undefined,
       checkpoint: getSetting(database, 'syncCheckpoint') ?? undefined,
+      maxBytes: MAX_PAGE_BYTES,
     });
     writeInSession(run, () => {
       applyPulledRecords(database, page.records);

@@ -85,7 +85,7 @@ describe('a number conflict', () => {
 
     await pressButton('Nummer wijzigen en delen');
 
-    expect(screen.getByText('Het nummer is nu 2026-0002')).toBeOnTheScreen();
+    expect(screen.getByText('Factuur 2026-0002 delen')).toBeOnTheScreen();
     expect(device.shareSheet.sharedFiles).toMatchObject([
       { name: 'Factuur 2026-0002 Studio Noorderlicht.pdf' },
     ]);

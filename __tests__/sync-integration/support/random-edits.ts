@@ -12,7 +12,7 @@ import { listNotices } from '@/services/sync/notices';
 import { renumberInvoice } from '@/services/sync/renumbering';
 
 import { type Device, listAllRecords } from './device';
-import type { Random } from './random';
+import type { Random } from '@/dev/random';
 
 type Edit = (device: Device, random: Random) => void;
 

@@ -18,7 +18,7 @@ import {
   syncInTurn,
 } from './device';
 import { startLossyProxy } from './lossy-proxy';
-import { createRandom } from './random';
+import { createRandom } from '@/dev/random';
 import { EDITS, getNumberConflicts } from './random-edits';
 import { backUpServer, stack } from './stack';
 

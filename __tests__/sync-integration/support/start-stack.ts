@@ -1,20 +1,12 @@
-import { type ChildProcess, spawn } from 'node:child_process';
-import { createInterface } from 'node:readline';
+// Jest loads this file without moduleNameMapper, so the path is relative.
+import { startServerStack, type ServerStack } from '../../../dev/server-stack';
 
 declare global {
-  var stackProcess: ChildProcess;
+  var serverStack: ServerStack;
 }
 
 /** Starts the real server and hands its addresses to the test files, in `SYNC_STACK`. */
 export default async function startStack() {
-  const stackProcess = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev.stack'], {
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  globalThis.stackProcess = stackProcess;
-
-  process.env.SYNC_STACK = await new Promise<string>((resolve, reject) => {
-    createInterface(stackProcess.stdout).once('line', resolve);
-    stackProcess.once('error', reject);
-    stackProcess.once('exit', (code) => reject(new Error(`dev.stack exited with code ${code}.`)));
-  });
+  globalThis.serverStack = await startServerStack();
+  process.env.SYNC_STACK = globalThis.serverStack.description;
 }

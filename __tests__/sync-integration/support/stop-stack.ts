@@ -1,5 +1,6 @@
-import { once } from 'node:events';
+// Jest loads this file without moduleNameMapper, so the path is relative.
+import { stopServerStack } from '../../../dev/server-stack';
 
-export default async function stopStack() {
-  if (globalThis.stackProcess.kill('SIGTERM')) await once(globalThis.stackProcess, 'exit');
+export default function stopStack() {
+  return stopServerStack(globalThis.serverStack);
 }

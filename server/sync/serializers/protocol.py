@@ -104,6 +104,9 @@ class PushSerializer(serializers.Serializer[Any]):
 class PullQuerySerializer(serializers.Serializer[Any]):
     since = serializers.DateTimeField(required=False, help_text="The previous page's cursor.")
     checkpoint = fields.IdField(required=False, help_text="The last checkpoint seen.")
+    maxBytes = serializers.IntegerField(
+        source="max_bytes", required=False, min_value=1, help_text="Lowers the page's size limit."
+    )
 
 
 class SyncStateSerializer(serializers.Serializer[Any]):

@@ -73,3 +73,10 @@ def test_page_has_the_counters(pro_client):
 @pytest.mark.parametrize("query", [{"since": "yesterday"}, {"checkpoint": "7"}])
 def test_malformed_parameter_is_a_400(pro_client, query):
     assert get_error(pull(pro_client, **query)) == (400, "invalid")
+
+
+def test_max_bytes_lowers_the_page_size_to_one_record_at_least(pro_client):
+    entries = [build_entry() for _ in range(2)]
+    push(pro_client, *entries)
+
+    assert pull_records(pro_client, maxBytes=1) == entries[:1]
