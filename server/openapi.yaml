@@ -299,6 +299,12 @@ paths:
           pattern: ^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$
         description: The last checkpoint seen.
       - in: query
+        name: maxBytes
+        schema:
+          type: integer
+          minimum: 1
+        description: Lowers the page's size limit.
+      - in: query
         name: since
         schema:
           type: string
