@@ -155,6 +155,7 @@ def main() -> None:
     with run_stack([parser.parse_args().port or find_free_port()]) as stack:
         addresses = {
             "serverUrl": stack.servers[0].url,
+            "proToken": stack.create_pro_token(),
             "mailDirectory": str(stack.mail_directory),
             "manageCommand": [sys.executable, str(Path("manage.py").resolve())],
             "environment": stack.environment,
