@@ -1,13 +1,19 @@
 import { useWindowDimensions } from 'react-native';
 
-import { LARGE_FONT_SCALE, SPLIT_VIEW_MIN_WIDTH } from '@/theme/layout';
+import { LARGE_FONT_SCALE, SHORT_WINDOW_HEIGHT, SPLIT_VIEW_MIN_WIDTH } from '@/theme/layout';
 
 interface Layout {
   isWide: boolean;
+  /** A phone in landscape, or a split screen. */
+  isShort: boolean;
   isLargeText: boolean;
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
-  return { isWide: width >= SPLIT_VIEW_MIN_WIDTH, isLargeText: fontScale >= LARGE_FONT_SCALE };
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isWide: width >= SPLIT_VIEW_MIN_WIDTH,
+    isShort: height < SHORT_WINDOW_HEIGHT,
+    isLargeText: fontScale >= LARGE_FONT_SCALE,
+  };
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { mergeClasses } from '@/theme/merge-classes';
 
@@ -12,15 +12,15 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, className }: FieldErrorProps): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
 
   return (
-    <View
-      accessible
-      role="alert"
-      aria-live="polite"
-      className={mergeClasses('flex-row gap-1.5 px-1', className)}
-    >
+    <View accessible role="alert" className={mergeClasses('flex-row gap-1.5 px-1', className)}>
       <Icon name="alert-circle" size={16} tone="danger" />
       <Text variant="caption" tone="danger" className="flex-1">
         {message}

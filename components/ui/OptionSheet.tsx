@@ -62,7 +62,7 @@ export function OptionSheet<Value extends string | number>({
       title={title}
       onClose={handleClose}
       isFullHeight={isSearchable}
-      header={isSearchable && <SearchField value={query} onChangeText={setQuery} />}
+      header={isSearchable && <SearchField onChangeText={setQuery} />}
       footer={footer}
     >
       {matches.length > 0 && (

@@ -1,5 +1,5 @@
-import { type ReactNode, useLayoutEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,7 +29,7 @@ export function Overlay({
   onClose,
   children,
 }: OverlayProps): ReactNode {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const isCentered = position === 'center';
   const progress = useSpringValue(1, 0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -40,6 +40,10 @@ export function Overlay({
 
   useBackButton(onClose);
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // A portal is no native window, so a screen reader does not notice that it opened.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(accessibilityLabel);
+  }, [accessibilityLabel]);
 
   return (
     <Portal>
@@ -54,12 +58,18 @@ export function Overlay({
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, isCentered && styles.centered, { paddingTop: top + GUTTER }]}
+        // The keyboard covers the bottom inset, which the panel already keeps clear.
+        keyboardVerticalOffset={-bottom}
+        style={[
+          styles.container,
+          isCentered && styles.centered,
+          { paddingTop: top + GUTTER, marginLeft: left, marginRight: right },
+        ]}
       >
         <Animated.View
           style={[
             styles.panel,
-            isCentered && styles.centeredPanel,
+            isCentered && { marginBottom: bottom + GUTTER },
             { maxWidth, flexGrow: isFullHeight ? 1 : 0 },
             panelStyle,
           ]}
@@ -87,5 +97,4 @@ const styles = StyleSheet.create({
   },
   centered: { justifyContent: 'center', paddingHorizontal: GUTTER },
   panel: { width: '100%', flexShrink: 1 },
-  centeredPanel: { marginBottom: 2 * GUTTER },
 });

@@ -8,11 +8,11 @@ import { NO_OUTLINE } from '@/theme/layout';
 import { Icon } from './Icon';
 
 interface SearchFieldProps {
-  value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNode {
+/** Uncontrolled, because its owner's state would reach it a render late in a Portal. */
+export function SearchField({ onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
 
@@ -23,7 +23,6 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
         aria-label={t('common.search')}
         placeholder={t('common.search')}
         placeholderTextColor={colors.textSecondary}
-        value={value}
         onChangeText={onChangeText}
         returnKeyType="search"
         clearButtonMode="while-editing"

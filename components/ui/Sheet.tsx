@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/use-layout';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -48,21 +49,22 @@ export function Sheet({
       accessibilityLabel={title}
       onClose={onClose}
     >
-      <View className="flex-row items-center gap-3 p-4 pb-3 pl-5">
-        <Text role="heading" variant="heading" className="flex-1">
-          {title}
-        </Text>
-        <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
-      </View>
-      {!!header && <View className="px-4 pb-3">{header}</View>}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerClassName="gap-3 px-4 pb-4"
+      <SheetBody
+        header={
+          <>
+            <View className="flex-row items-center gap-3 p-4 pb-3 pl-5">
+              <Text role="heading" variant="heading" className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+            </View>
+            {!!header && <View className="px-4 pb-3">{header}</View>}
+          </>
+        }
+        footer={!!footer && <View className="gap-3 px-4 pb-4">{footer}</View>}
       >
         {children}
-      </ScrollView>
-      {!!footer && <View className="gap-3 px-4 pb-4">{footer}</View>}
+      </SheetBody>
       {!isWide && <View style={{ height: bottom }} />}
     </Overlay>
   );

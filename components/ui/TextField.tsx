@@ -1,4 +1,5 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -37,6 +38,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -68,6 +70,8 @@ export function TextField({
             multiline={multiline}
             textAlignVertical={multiline ? 'top' : 'center'}
             returnKeyType={returnKeyType}
+            // iOS number pads have no return key, and the button that replaces it is in English.
+            inputAccessoryViewButtonLabel={t(hasNextField ? 'common.next' : 'common.done')}
             submitBehavior={hasNextField ? 'submit' : undefined}
             onSubmitEditing={hasNextField ? () => KeyboardController.setFocusTo('next') : undefined}
             keyboardAppearance={colorScheme}

@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Annuleren',
   close: 'Sluiten',
   back: 'Terug',
+  next: 'Volgende',
   done: 'Klaar',
   ok: 'Oké',
   edit: 'Bewerken',
