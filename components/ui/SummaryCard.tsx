@@ -27,7 +27,7 @@ export function SummaryCard({
           <Text variant="caption" tone="onSummarySecondary">
             {label}
           </Text>
-          <Text variant="amount" tone="onSummary" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="amount" tone="onSummary">
             {amount}
           </Text>
           {!!caption && (

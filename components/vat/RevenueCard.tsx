@@ -34,9 +34,7 @@ export function RevenueCard({ overview: { quarters, total } }: RevenueCardProps)
           <Text variant="caption" tone="secondary">
             {t('vatOverview.revenue')}
           </Text>
-          <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
-            {revenue}
-          </Text>
+          <Text variant="amount">{revenue}</Text>
         </View>
         <View accessible aria-label={joinLabels(t('vatOverview.vat'), vat)} className="pb-1">
           <Text variant="caption" tone="secondary">
