@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -9,13 +9,20 @@ import type { DocumentViewProps } from '@/types/platform';
 const ALL_ORIGINS = ['*'];
 
 export function WebDocumentView({ html, accessibilityLabel }: DocumentViewProps): ReactElement {
+  const [processCount, setProcessCount] = useState(0);
+  const handleProcessEnd = (): void => setProcessCount((count) => count + 1);
+
   return (
     <WebView
+      key={processCount}
       accessibilityLabel={accessibilityLabel}
       source={{ html }}
       javaScriptEnabled={false}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+      // The system may end the web process while the app is in the background, leaving a blank view.
+      onContentProcessDidTerminate={handleProcessEnd}
+      onRenderProcessGone={handleProcessEnd}
       dataDetectorTypes={['none']}
       allowsLinkPreview={false}
       contentMode="mobile"

@@ -6,9 +6,13 @@ export const GREY = '#566270';
 export const RULE = '#dfe3e8';
 const INK = '#1f2933';
 
-/** iOS prints with WebKit, so page breaks use the `page-break-*` names and no flex container. */
+/**
+ * iOS prints with WebKit, so page breaks use the `page-break-*` names and no flex container. There
+ * (the `@supports` query) the printer sets the page margins, and WebKit would add these to them.
+ */
 export const DOCUMENT_STYLES = `
   @page{size:A4;margin:18mm 16mm}
+  @supports (-webkit-touch-callout:none){@page{margin:0}}
   @page{@bottom-right{content:counter(page) " / " counter(pages);font:8pt ${FONT_FAMILY},sans-serif;color:${GREY}}}
   @page:first{@bottom-right{content:none}}
   *{box-sizing:border-box;margin:0;padding:0}

@@ -20,8 +20,9 @@ function renderLogo(logo: Logo): Markup {
   return markup`<img class="logo" alt="" src="data:${logo.mimeType};base64,${logo.base64}">`;
 }
 
+/** Without `swap`, a page that is printed before the font has loaded has invisible text. */
 function renderFontFace(weight: number, base64: string): string {
-  return `@font-face{font-family:${FONT_FAMILY};font-weight:${weight};src:url(data:font/ttf;base64,${base64})}`;
+  return `@font-face{font-family:${FONT_FAMILY};font-weight:${weight};font-display:swap;src:url(data:font/ttf;base64,${base64})}`;
 }
 
 /**

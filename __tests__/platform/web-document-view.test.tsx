@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { WebDocumentView } from '@/platform/WebDocumentView';
 
@@ -20,3 +20,15 @@ test.each([
 ])('loading %s is allowed: %s', (url, expected) => {
   expect(renderWebView().onShouldStartLoadWithRequest({ url })).toBe(expected);
 });
+
+test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'a new WebView replaces the old one after %s',
+  (eventName) => {
+    renderWebView();
+    const oldWebView = screen.getByLabelText('Voorbeeld');
+
+    fireEvent(oldWebView, eventName);
+
+    expect(screen.getByLabelText('Voorbeeld')).not.toBe(oldWebView);
+  },
+);

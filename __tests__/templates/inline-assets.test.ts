@@ -35,3 +35,7 @@ it('adds no logo to an invoice that was sent without one', () => {
     '<img',
   );
 });
+
+it('keeps text visible while a font is loading', () => {
+  expect(inlineAssets(html, { fonts, logo }).match(/font-display:swap/g)).toHaveLength(2);
+});
