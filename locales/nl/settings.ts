@@ -28,7 +28,7 @@ export const settings = {
     device: {
       title: 'Op je eigen apparaat',
       message:
-        'Zonder account stuurt Notuur je uren, klanten en facturen nergens heen. Je bepaalt zelf wat je deelt, en met wie.',
+        'Zonder account stuurt Notuur je uren, klanten en facturen nergens heen. Je bepaalt zelf wat je deelt, en met wie. Staat de reservekopie van iCloud of Google aan, dan gaan je gegevens daarin mee.',
     },
     tracking: {
       title: 'Niemand kijkt mee',
