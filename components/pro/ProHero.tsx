@@ -24,7 +24,12 @@ export function ProHero({ title, message, caption, isActive = false }: ProHeroPr
           {message}
         </Text>
         {!!caption && (
-          <Text variant="label" tone="accent" className="pt-1 text-center">
+          <Text
+            variant="label"
+            tone="accent"
+            maxFontSizeMultiplier={1.3}
+            className="pt-1 text-center"
+          >
             {caption}
           </Text>
         )}

@@ -17,7 +17,7 @@ export const pro = {
   setUp: { logo: 'Kies of wijzig je logo', sync: 'Houd je apparaten gelijk' },
   price: {
     label: 'Per maand',
-    caption: 'Verlengt automatisch, maandelijks opzegbaar',
+    caption: 'Verlengt tot je opzegt',
     loading: 'Prijs ophalen',
   },
   purchase: {

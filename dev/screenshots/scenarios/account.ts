@@ -47,6 +47,16 @@ async function signIn({ fill, tap }: ScenarioContext): Promise<void> {
   await fill(CODE_LABEL, '482 913');
 }
 
+/** Marks every local record as synced with `account`. */
+async function bindRecords(
+  { executeSql }: ScenarioContext,
+  account: { accountId: string; email: string },
+): Promise<void> {
+  const binding = JSON.stringify({ ...account, isProfileSettled: true });
+  await executeSql(`replace into settings values ('accountBinding', '${binding}')`);
+  await executeSql('delete from pending_changes');
+}
+
 const BASE = {
   database: 'sample',
   url: '/account',
@@ -87,6 +97,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, capture, tap, executeSql } = context;
       const handlers = await stubServer(page);
+      await bindRecords(context, { accountId: 'account', email: EMAIL });
       await signIn(context);
       await page.getByText('Alles is bijgewerkt').waitFor();
       await capture('done');
@@ -152,10 +163,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, capture, tap, executeSql } = context;
       const handlers = await stubServer(page);
-      const binding = { accountId: 'previous', email: 'sanne@oud.example', isProfileSettled: true };
-      await executeSql(
-        `replace into settings values ('accountBinding', '${JSON.stringify(binding)}')`,
-      );
+      await bindRecords(context, { accountId: 'previous', email: 'sanne@oud.example' });
       await signIn(context);
       await capture('switch');
       await tap(/^Vervangen, /);
