@@ -1,6 +1,8 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import {
+  PixelRatio,
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -48,9 +50,11 @@ interface TextProps extends NativeTextProps {
   tone?: TextTone;
   /** Gives all digits one width, so that amounts line up. */
   isTabular?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
+const FONT_LINE_HEIGHT: TextStyle = { lineHeight: undefined, includeFontPadding: false };
 const DEFAULT_MAX_FONT_SCALE = 2;
 /** Display sizes are large already, and must fit a word or an amount in 320 points. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -63,15 +67,20 @@ export function Text({
   variant = 'body',
   tone = 'text',
   isTabular = variant === 'amount',
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE,
   className,
   style,
   ...props
 }: TextProps): ReactNode {
+  // Android applies `maxFontSizeMultiplier` to the font size but not to a set line height.
+  const isLineHeightTooLarge =
+    Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
+
   return (
     <NativeText
       className={mergeClasses(getTextClasses({ variant, tone }), className)}
-      style={[isTabular && TABULAR_FIGURES, style]}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[isTabular && TABULAR_FIGURES, isLineHeightTooLarge && FONT_LINE_HEIGHT, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
     />
   );

@@ -1,0 +1,19 @@
+import { render, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['android', 2, true],
+  ['android', 1.3, false],
+  ['ios', 2, false],
+] as const)('on %s at font scale %s, a title unsets its line height: %s', (os, scale, expected) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(scale);
+
+  render(<Text variant="title">Uren</Text>);
+
+  expect('lineHeight' in StyleSheet.flatten(screen.getByText('Uren').props.style)).toBe(expected);
+});
