@@ -3,6 +3,7 @@ import { listClients } from '@/db/clients';
 import { listConcepts } from '@/db/concepts';
 import { getEntryStatus } from '@/db/entries';
 import { listCreditNotes } from '@/db/invoices';
+import { listPushableIds } from '@/db/pending-changes';
 import { createCreditNote } from '@/services/invoices/credit-invoice';
 import { markReminded, setPaidOn, unlinkEntries } from '@/services/invoices/invoice-state';
 import { prepareInvoice } from '@/services/invoices/prepare-invoice';
@@ -45,6 +46,13 @@ export const getNumberConflicts = (device: Device) =>
   );
 
 const addRandomEntry = createEdit(getClients, (device, client) => addEntry(device, client));
+
+/** While a push is under way, these are the entries in it. */
+const getQueuedEntryIds = (device: Device) => listPushableIds(device.database, 'entry', 100);
+
+export const editQueuedEntry = createEdit(getQueuedEntryIds, (device, id, random) =>
+  updateRecord(device, 'entry', id, { description: random.drawId() }),
+);
 
 export const EDITS: Edit[] = [
   addRandomEntry,

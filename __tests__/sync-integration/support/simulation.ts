@@ -19,7 +19,7 @@ import {
 } from './device';
 import { startLossyProxy } from './lossy-proxy';
 import { createRandom } from '@/dev/random';
-import { EDITS, getNumberConflicts } from './random-edits';
+import { editQueuedEntry, EDITS, getNumberConflicts } from './random-edits';
 import { backUpServer, stack } from './stack';
 
 const STEP_COUNT = 120;
@@ -92,7 +92,9 @@ export async function simulateDevices(
     dropsRequest: () => random.drawChance(LOSS_PERCENTAGE),
     async dropsResponse() {
       // While a response is under way, its user edits on and another device syncs.
-      if (random.drawChance(25)) applyRandomEdit(syncingDevices.at(-1)!);
+      const device = syncingDevices.at(-1)!;
+      if (random.drawChance(25)) applyRandomEdit(device);
+      if (random.drawChance(25)) editDevice(device, () => editQueuedEntry(device, random));
       if (random.drawChance(10)) await attemptSync(random.drawItem(devices)!);
       return random.drawChance(LOSS_PERCENTAGE);
     },
