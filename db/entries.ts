@@ -9,6 +9,8 @@ import { inIdList } from './id-list';
 import { entries, templates } from './schema';
 import { upsertRows } from './upsert';
 
+type SortableEntry = Pick<TimeEntry, 'id' | 'date' | 'start'>;
+
 const { status: statusColumn, ...entryColumns } = getTableColumns(entries);
 
 /** The columns of a `TimeEntry`, without the derived status. */
@@ -38,17 +40,29 @@ function selectBillableEntries(database: Database, condition: SQL | undefined): 
 }
 
 // Sorted here, because an ORDER BY makes SQLite prefer the index over all of a client's entries.
-export function compareChronologically(left: TimeEntry, right: TimeEntry): number {
-  const getKey = (entry: TimeEntry): string => `${entry.date} ${entry.start ?? '~'} ${entry.id}`;
-  return getKey(left) < getKey(right) ? -1 : 1;
+export function compareChronologically(left: SortableEntry, right: SortableEntry): number {
+  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
+  return `${left.start ?? '~'} ${left.id}` < `${right.start ?? '~'} ${right.id}` ? -1 : 1;
+}
+
+function matchOpenEntries(clientId: string): SQL | undefined {
+  return and(eq(entries.deleted, false), eq(statusColumn, 'open'), eq(entries.clientId, clientId));
 }
 
 /** Returns the client's entries that are in no concept and on no invoice, oldest first. */
 export function listOpenEntries(database: Database, clientId: string): BillableEntry[] {
-  return selectBillableEntries(
-    database,
-    and(eq(entries.deleted, false), eq(statusColumn, 'open'), eq(entries.clientId, clientId)),
-  );
+  return selectBillableEntries(database, matchOpenEntries(clientId));
+}
+
+/** Returns the ids of `listOpenEntries`, in the same order. */
+export function listOpenEntryIds(database: Database, clientId: string): string[] {
+  return database
+    .select({ id: entries.id, date: entries.date, start: entries.start })
+    .from(entries)
+    .where(matchOpenEntries(clientId))
+    .all()
+    .sort(compareChronologically)
+    .map((entry) => entry.id);
 }
 
 /** Returns those of `ids` that can still be billed to the client, oldest first. */

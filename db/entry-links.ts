@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/types/database';
 
@@ -16,16 +16,16 @@ export function refreshEntryStatuses(database: Database, entryIds: string[]): vo
     select 1 from ${entryLinks}
     where ${entryLinks.entryId} = ${entries.id} and ${entryLinks.documentType} = ${documentType})`;
 
+  const status = sql`case
+    when ${hasLink('invoice')} then 'invoiced'
+    when ${entries.clientId} is null then 'nonBillable'
+    when ${hasLink('concept')} then 'concept'
+    else 'open' end`;
+
   database
     .update(entries)
-    .set({
-      status: sql`case
-        when ${hasLink('invoice')} then 'invoiced'
-        when ${entries.clientId} is null then 'nonBillable'
-        when ${hasLink('concept')} then 'concept'
-        else 'open' end`,
-    })
-    .where(inIdList(entries.id, entryIds))
+    .set({ status })
+    .where(and(inIdList(entries.id, entryIds), ne(entries.status, status)))
     .run();
 }
 

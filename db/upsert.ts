@@ -1,12 +1,12 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/types/database';
 
 type RecordTable = SQLiteTable & { id: SQLiteColumn };
 
 /**
- * Inserts `rows` through one prepared statement. A row whose id exists is overwritten, or only in
+ * Inserts `rows` in one statement. A row whose id exists is overwritten, or only in
  * `updatableKeys` when those are given.
  */
 export function upsertRows<T extends RecordTable>(
@@ -21,15 +21,20 @@ export function upsertRows<T extends RecordTable>(
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table)).filter(
     ([key]) => key in firstRow,
   );
-  const placeholders = columns.map(([key]) => [key, sql.placeholder(key)]);
+  const values = rows.map((row: Record<string, unknown>) =>
+    columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
+  );
+  const names = columns.map(([, { name }]) => `"${name}"`);
+  const selections = columns.map((_column, index) => `value ->> ${index}`);
   const updates = columns
     .filter(([key]) => updatableKeys?.includes(key) ?? key !== 'id')
-    .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]);
+    .map(([, { name }]) => `"${name}" = excluded."${name}"`);
 
-  const statement = database
-    .insert(table)
-    .values(Object.fromEntries(placeholders) as SQLiteInsertValue<T>)
-    .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(updates) })
-    .prepare();
-  rows.forEach((row) => statement.run(row));
+  // Unless it is materialized, a row's JSON is rebuilt for every column. SQLite needs the WHERE
+  // clause to tell ON CONFLICT from a join's ON.
+  database.run(sql`
+    with new_rows as materialized (select value from json_each(${JSON.stringify(values)}))
+    insert into ${table} (${sql.raw(names.join())})
+    select ${sql.raw(selections.join())} from new_rows where true
+    on conflict (id) do update set ${sql.raw(updates.join())}`);
 }

@@ -1,4 +1,4 @@
-import { getClient } from '@/db/clients';
+import { listClients } from '@/db/clients';
 import { listEntriesInPeriod } from '@/db/entry-list';
 import { getRecord } from '@/db/records';
 import { setSetting } from '@/db/settings';
@@ -50,8 +50,9 @@ export function listRepeatSuggestions(database: Database, clientId: string | nul
     const kind = [entry.templateId, entry.category, entry.start, entry.end].join();
     if (!entriesByKind.has(kind)) entriesByKind.set(kind, entry);
   }
+  const archivedClients = listClients(database).filter((client) => client.archived);
   return [...entriesByKind.values()]
-    .filter((entry) => !entry.clientId || !getClient(database, entry.clientId)?.archived)
+    .filter((entry) => !archivedClients.some((client) => client.id === entry.clientId))
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((entry) => getRepeatedEntry(database, entry));
 }

@@ -1,4 +1,4 @@
-import { listOpenEntries } from '@/db/entries';
+import { listOpenEntryIds } from '@/db/entries';
 import { addDays } from '@/domain/dates';
 import type { Database } from '@/types/database';
 import type { InvoiceDraft } from '@/types/invoice';
@@ -15,7 +15,7 @@ export function createDraft(database: Database, client: Client, today: IsoDate):
     note: '',
     zeroRateReason: null,
     reverseChargeRate: 21,
-    entries: listOpenEntries(database, client.id).map(({ id }) => ({ entryId: id, vatRate: null })),
+    entries: listOpenEntryIds(database, client.id).map((entryId) => ({ entryId, vatRate: null })),
     manualLines: [],
   };
 }

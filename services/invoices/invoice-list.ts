@@ -1,11 +1,14 @@
+import { getClient } from '@/db/clients';
 import { listConcepts } from '@/db/concepts';
+import { listUnbilledEntries } from '@/db/entries';
 import { countInvoicesByYear, getOutstandingSummary, listInvoicePage } from '@/db/invoice-list';
+import { getProfile } from '@/db/profile';
 import { getToday, getYear } from '@/domain/dates';
+import { EMPTY_PROFILE } from '@/domain/empty-profile';
+import { buildInvoiceContent } from '@/domain/invoice/content';
 import type { Database } from '@/types/database';
-import type { Concept } from '@/types/invoice';
+import type { Concept, ProfileSnapshot } from '@/types/invoice';
 import type { InvoiceFilter, InvoiceList, ListedConcept } from '@/types/invoice-list';
-
-import { prepareInvoice } from './prepare-invoice';
 
 export const INVOICE_PAGE_SIZE = 40;
 
@@ -16,8 +19,25 @@ interface InvoiceListRequest {
   loadedCount?: number;
 }
 
-function buildListedConcept(database: Database, concept: Concept, now: Date): ListedConcept {
-  const content = prepareInvoice(database, concept, now)?.content;
+function buildListedConcept(
+  database: Database,
+  concept: Concept,
+  profile: ProfileSnapshot,
+): ListedConcept {
+  const client = getClient(database, concept.clientId);
+  const entryIds = concept.entries.map((entry) => entry.entryId);
+  const entries = listUnbilledEntries(database, concept.clientId, entryIds);
+  // A row shows neither number nor logo, and looking them up would triple its queries.
+  const content =
+    client &&
+    buildInvoiceContent({
+      draft: concept,
+      profile,
+      client,
+      entries,
+      lastSequence: 0,
+      logoHash: null,
+    });
   return {
     id: concept.id,
     year: getYear(concept.invoiceDate),
@@ -33,6 +53,7 @@ export function getInvoiceList(
   { filter, now, loadedCount = 0 }: InvoiceListRequest,
 ): InvoiceList {
   const concepts = listConcepts(database);
+  const profile = getProfile(database) ?? EMPTY_PROFILE;
   const allYearCounts = countInvoicesByYear(database, 'all');
   const years = new Set([
     ...allYearCounts.map(({ year }) => year),
@@ -46,7 +67,7 @@ export function getInvoiceList(
     yearCounts: filter === 'all' ? allYearCounts : countInvoicesByYear(database, filter),
     concepts: concepts
       .filter(({ invoiceDate }) => filter === 'all' || filter === getYear(invoiceDate))
-      .map((concept) => buildListedConcept(database, concept, now)),
+      .map((concept) => buildListedConcept(database, concept, profile)),
     invoices: listInvoicePage(database, {
       filter,
       limit: Math.max(loadedCount, INVOICE_PAGE_SIZE),
