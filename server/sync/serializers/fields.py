@@ -1,4 +1,4 @@
-"""Fields that return a value unchanged or refuse it.
+"""Fields and a serializer that return a value unchanged or refuse it.
 
 DRF's own fields trim text, coerce types and reformat timestamps, which would alter a sent
 invoice. These also skip its validator pipeline, where most of a large push's time went.
@@ -6,6 +6,7 @@ invoice. These also skip its validator pipeline, where most of a large push's ti
 
 import re
 from datetime import date, datetime
+from functools import cached_property
 from typing import Any
 
 from rest_framework import serializers
@@ -24,6 +25,25 @@ class ExactField(serializers.Field[Any, Any, Any, Any]):
         if data is None or data is serializers.empty:
             return self.validate_empty_values(data)[1]
         return self.to_internal_value(data)
+
+
+# Runs each field and then `validate`, and stops at the first error. Most of the time in DRF's own
+# loop goes to form input and defaults. A docstring here would end up in the OpenAPI file.
+class ExactSerializer(serializers.Serializer[Any]):
+    @cached_property
+    def field_items(self) -> list[tuple[str, serializers.Field[Any, Any, Any, Any]]]:
+        return list(self.fields.items())
+
+    def run_validation(self, data: Any = serializers.empty) -> Any:
+        if not isinstance(data, dict):
+            return super().run_validation(data)
+        values = {}
+        for name, field in self.field_items:
+            try:
+                values[name] = field.run_validation(data.get(name, serializers.empty))
+            except serializers.ValidationError as error:
+                raise serializers.ValidationError({name: error.detail}) from error
+        return self.validate(values)
 
 
 class TextField(ExactField, serializers.CharField):

@@ -33,12 +33,12 @@ def build_list_field(child: serializers.Serializer[Any]) -> serializers.ListSeri
     return serializers.ListSerializer(child=child, max_length=MAX_LINE_COUNT)
 
 
-class ConceptEntrySerializer(serializers.Serializer[Any]):
+class ConceptEntrySerializer(fields.ExactSerializer):
     entryId = fields.IdField()
     vatRate = fields.ChoiceField(VAT_RATES, allow_null=True)
 
 
-class LineSerializer(serializers.Serializer[Any]):
+class LineSerializer(fields.ExactSerializer):
     date = fields.DateField()
     title = fields.TextField(max_length=None)
     # Negative on a credit note; a grouped line's sum can exceed the limit of one entry.
@@ -52,7 +52,7 @@ class ManualLineSerializer(LineSerializer):
     id = fields.IdField()
 
 
-class DocumentSerializer(serializers.Serializer[Any]):
+class DocumentSerializer(fields.ExactSerializer):
     clientId = fields.IdField()
     invoiceDate = fields.DateField()
     dueDate = fields.DateField()
@@ -79,7 +79,7 @@ class InvoiceLineSerializer(LineSerializer):
     entries = build_list_field(BilledEntrySerializer())
 
 
-class VatGroupSerializer(serializers.Serializer[Any]):
+class VatGroupSerializer(fields.ExactSerializer):
     vatRate = fields.ChoiceField(VAT_RATES)
     baseCents = fields.IntegerField()
     vatCents = fields.IntegerField()
@@ -117,6 +117,6 @@ class InvoiceSerializer(SyncedRecordSerializer, DocumentSerializer):
         # The unique constraint is on year and sequence; this extends it to the printed number.
         if attrs["number"] != f"{attrs['year']}-{attrs['sequence']:04d}":
             raise serializers.ValidationError(
-                {"number": "Does not match year and sequence."}, code="number_mismatch"
+                {"number": ["Does not match year and sequence."]}, code="number_mismatch"
             )
         return attrs

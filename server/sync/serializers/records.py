@@ -18,7 +18,7 @@ UNITS = ["hour", "km", "day", "piece"]
 LINE_GROUPINGS = ["perEntry", "grouped"]
 
 
-class SyncedRecordSerializer(serializers.Serializer[Any]):
+class SyncedRecordSerializer(fields.ExactSerializer):
     id: serializers.Field[Any, Any, Any, Any] = fields.IdField()
     updatedAt = fields.TimestampField()
 
@@ -27,7 +27,7 @@ class DeletableRecordSerializer(SyncedRecordSerializer):
     deleted = fields.BooleanField()
 
 
-class PartySerializer(serializers.Serializer[Any]):
+class PartySerializer(fields.ExactSerializer):
     street = fields.TextField()
     postcode = fields.TextField()
     city = fields.TextField()
@@ -84,7 +84,7 @@ class TemplateSerializer(DeletableRecordSerializer):
     vatRate = fields.ChoiceField(VAT_RATES)
 
 
-class WorkedTimeSerializer(serializers.Serializer[Any]):
+class WorkedTimeSerializer(fields.ExactSerializer):
     date = fields.DateField()
     start = fields.ClockTimeField(allow_null=True)
     end = fields.ClockTimeField(allow_null=True)
