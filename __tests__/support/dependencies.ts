@@ -8,7 +8,7 @@ import { createSettableClock } from '@/dev/stand-ins/clock';
 import { openMemoryDatabase } from '@/dev/stand-ins/database';
 import { createMemoryFileStore } from '@/dev/stand-ins/file-store';
 import { createSettableNetwork } from '@/dev/stand-ins/network';
-import { createHtmlPrinter } from '@/dev/stand-ins/printer';
+import { createHtmlPrinter, loadStubFonts } from '@/dev/stand-ins/printer';
 import { createTriggerableQuickActions } from '@/dev/stand-ins/quick-actions';
 import { createRecorders } from '@/dev/stand-ins/recorders';
 import type { Dependencies } from '@/types/dependencies';
@@ -40,7 +40,7 @@ export async function createTestDependencies({ now = DEFAULT_NOW }: { now?: Date
     clock,
     createId: (): string => randomUUID(),
     files,
-    printer: createHtmlPrinter(files, async () => ({ regular: 'AAAA', semibold: 'BBBB' })),
+    printer: createHtmlPrinter(files, loadStubFonts),
     quickActions: createTriggerableQuickActions(),
     network: createSettableNetwork(),
     WebSocket: createStubSocketClass(),

@@ -3,9 +3,9 @@ import initSqlJs from 'sql.js';
 
 import type { Database } from '@/types/database';
 
-/** Opens an empty in-memory database in Node. It has no tables until it is migrated. */
-export async function openMemoryDatabase(): Promise<Database> {
-  const connection = new (await initSqlJs()).Database();
+/** Opens an in-memory database in Node: a copy of `fileBytes`, or else one without tables. */
+export async function openMemoryDatabase(fileBytes?: Uint8Array): Promise<Database> {
+  const connection = new (await initSqlJs()).Database(fileBytes);
   connection.run('PRAGMA foreign_keys = ON');
   return drizzle(connection);
 }

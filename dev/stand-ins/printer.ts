@@ -6,6 +6,10 @@ export interface HtmlPrinter extends Printer {
   printedDocuments: { html: string; name: string }[];
 }
 
+export async function loadStubFonts(): Promise<DocumentFonts> {
+  return { regular: 'AAAA', semibold: 'BBBB' };
+}
+
 /** Has no PDF engine: the file that it writes holds the document's HTML. */
 export function createHtmlPrinter(
   files: FileStore,
