@@ -32,7 +32,7 @@ export function ValueRow({ label, value, placeholder, error, onPress }: ValueRow
         variant={value ? 'bodyStrong' : 'body'}
         tone={value ? 'text' : 'secondary'}
         numberOfLines={onPress ? 3 : undefined}
-        className="shrink"
+        className="max-w-full shrink"
       >
         {value || placeholder}
       </Text>
