@@ -1,6 +1,13 @@
 import type { InvoiceContent } from '@/types/invoice';
 
-const CONTENT_CHANGES = ['number', 'lines', 'total', 'profile', 'client'] as const;
+const CONTENT_CHANGES = [
+  'number',
+  'lines',
+  'total',
+  'profile',
+  'client',
+  'zeroRateReason',
+] as const;
 export type ContentChange = (typeof CONTENT_CHANGES)[number];
 
 const PART_GETTERS: Record<ContentChange, (content: InvoiceContent) => unknown> = {
@@ -8,7 +15,8 @@ const PART_GETTERS: Record<ContentChange, (content: InvoiceContent) => unknown> 
   lines: (content) => content.lines,
   total: (content) => content.totalCents,
   profile: (content) => [content.profileSnapshot, content.logoHash],
-  client: (content) => [content.clientSnapshot, content.lineGrouping, content.zeroRateReason],
+  client: (content) => [content.clientSnapshot, content.lineGrouping],
+  zeroRateReason: (content) => content.zeroRateReason,
 };
 
 /** Returns the parts in which two results of the same draft differ. */

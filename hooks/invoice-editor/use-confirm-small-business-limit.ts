@@ -1,20 +1,34 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { formatEuro } from '@/domain/money';
 import { SMALL_BUSINESS_LIMIT_CENTS } from '@/domain/small-business-limit';
+import { useWriteProfile } from '@/hooks/profile/use-write-profile';
 import { useDialog } from '@/hooks/use-dialog';
+import { useToast } from '@/hooks/use-toast';
 import { getCrossingRevenueCents } from '@/services/invoice-editor/small-business-crossing';
-import type { InvoiceContent } from '@/types/invoice';
 
-/** Returns a function that resolves to whether `content` may be sent, given the KOR limit. */
-export function useConfirmSmallBusinessLimit(): (content: InvoiceContent) => Promise<boolean> {
+import type { InvoicePreview } from './use-invoice-preview';
+
+/** Returns a function that resolves to whether the invoice may be sent, given the KOR limit. */
+export function useConfirmSmallBusinessLimit({
+  content,
+  setReviewedContent,
+}: InvoicePreview): () => Promise<boolean> {
   const { t } = useTranslation();
   const { database } = useDependencies();
   const { choose } = useDialog();
+  const { showToast } = useToast();
+  const writeProfile = useWriteProfile();
 
-  return async (content) => {
+  function switchToStandardStatus(): void {
+    setReviewedContent(null);
+    if (writeProfile({ vatStatus: 'standard' }, { shouldRerate: true })) {
+      showToast({ message: t('invoiceEditor.smallBusinessLimit.statusChanged') });
+    }
+  }
+
+  return async () => {
     const revenueCents = getCrossingRevenueCents(database, content);
     if (revenueCents === null) return true;
 
@@ -38,7 +52,7 @@ export function useConfirmSmallBusinessLimit(): (content: InvoiceContent) => Pro
         },
       ],
     });
-    if (answer === 'changeStatus') router.push('/profile');
+    if (answer === 'changeStatus') switchToStandardStatus();
     return answer === 'send';
   };
 }

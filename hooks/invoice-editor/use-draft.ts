@@ -11,6 +11,8 @@ import type { BillableEntry } from '@/types/entry';
 import type { ConceptEntry, InvoiceDraft } from '@/types/invoice';
 import type { Client } from '@/types/records';
 
+import { useFollowVatStatus } from './use-follow-vat-status';
+
 export type { DraftReview };
 export type EditDraft = (edit: (draft: InvoiceDraft) => InvoiceDraft) => void;
 export type EditSelection = (edit: (selection: EntrySelection) => EntrySelection) => void;
@@ -60,6 +62,8 @@ export function useDraft(initialDraft: InvoiceDraft, conceptId: string | null): 
       [draft, selectableEntries, clock],
     ),
   );
+
+  useFollowVatStatus(edits.draft, (ratedDraft) => setEdits({ ...edits, draft: ratedDraft }));
 
   const editDraft = useCallback<EditDraft>(
     (edit) => setEdits((current) => ({ ...current, draft: edit(current.draft ?? baseDraft) })),

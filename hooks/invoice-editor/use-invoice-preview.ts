@@ -10,6 +10,8 @@ import { type PreviewRequest, usePreviewStore } from '@/store/preview-store';
 import { renderInvoiceHtml } from '@/templates/invoice-html';
 import type { InvoiceContent } from '@/types/invoice';
 
+import { useFollowVatStatus } from './use-follow-vat-status';
+
 export interface InvoicePreview extends PreviewRequest {
   content: InvoiceContent;
   /** Empty for an invoice without lines, which cannot be rendered. */
@@ -29,6 +31,9 @@ export function useInvoicePreview(): InvoicePreview | undefined {
   const [request, setRequest] = useState(() => usePreviewStore.getState().request);
   // Cleared, so that a later link cannot reopen a draft that the user discarded.
   useEffect(() => usePreviewStore.setState({ request: null }), []);
+  useFollowVatStatus(request?.draft ?? null, (draft) =>
+    setRequest(request && { ...request, draft }),
+  );
 
   const sentInvoice = useQuery(
     useCallback(

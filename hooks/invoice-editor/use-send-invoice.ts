@@ -31,7 +31,7 @@ export function useSendInvoice(preview: InvoicePreview): InvoiceSender {
   const { shareInvoice } = useShareInvoice();
   const { confirmNextNumber } = useNumbering();
   const syncBeforeSend = useSyncBeforeSend();
-  const confirmSmallBusinessLimit = useConfirmSmallBusinessLimit();
+  const confirmSmallBusinessLimit = useConfirmSmallBusinessLimit(preview);
   const [isSending, setIsSending] = useState(false);
 
   async function resolveProblem(problem: InvoiceProblem): Promise<void> {
@@ -71,7 +71,7 @@ export function useSendInvoice(preview: InvoicePreview): InvoiceSender {
   async function syncAndSend(): Promise<void> {
     await syncBeforeSend();
     if (!navigation.isFocused()) return;
-    if (problems.length === 0 && !(await confirmSmallBusinessLimit(content))) return;
+    if (problems.length === 0 && !(await confirmSmallBusinessLimit())) return;
 
     const result = trySend();
     if (result?.status === 'sent') await shareAndOpenInvoice();

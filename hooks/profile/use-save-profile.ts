@@ -2,31 +2,31 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import type { ProfileFormOutput } from '@/domain/schemas/profile-form';
-import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useDialog } from '@/hooks/use-dialog';
 import { listReratedRecords } from '@/services/profile/rerate';
-import { saveProfile } from '@/services/profile/save-profile';
 import type { VatStatus } from '@/types/records';
 
 import { useProfile } from './use-profile';
+import { useWriteProfile } from './use-write-profile';
 
 const RERATED_TYPES = ['templates', 'entries', 'concepts'] as const;
 
 /** Returns a function that resolves to `false` when the user cancels or the write fails. */
 export function useSaveProfile(): (fields: ProfileFormOutput) => Promise<boolean> {
   const { t } = useTranslation();
-  const dependencies = useDependencies();
+  const { database } = useDependencies();
   const profile = useProfile();
   const { choose } = useDialog();
-  const attemptWrite = useAttemptWrite();
+  const writeProfile = useWriteProfile();
 
   async function askToRerate(vatStatus: VatStatus): Promise<'rerate' | 'keep' | null> {
     if (vatStatus === profile.vatStatus) return 'keep';
-    const records = listReratedRecords(dependencies.database, vatStatus);
+    const records = listReratedRecords(database, vatStatus);
     const counts = RERATED_TYPES.filter((type) => records[type].length > 0).map((type) =>
       t(`profile.rerate.${type}`, { count: records[type].length }),
     );
-    if (counts.length === 0) return 'keep';
+    // Nothing stored needs a question, but the lines of an unsaved draft should still follow.
+    if (counts.length === 0) return 'rerate';
 
     const direction = vatStatus === 'standard' ? 'toStandard' : 'toZero';
     return choose({
@@ -42,9 +42,6 @@ export function useSaveProfile(): (fields: ProfileFormOutput) => Promise<boolean
   return async function save(fields) {
     const answer = await askToRerate(fields.vatStatus);
     if (answer === null) return false;
-    return attemptWrite(() => {
-      saveProfile(dependencies, fields, { shouldRerate: answer === 'rerate' });
-      dependencies.haptics.notifySuccess();
-    });
+    return writeProfile(fields, { shouldRerate: answer === 'rerate' });
   };
 }

@@ -28,6 +28,8 @@ export const invoiceEditor = {
     emptyTitle: 'Geen open uren',
     emptyMessage: 'Voeg een regel toe of kies een andere klant.',
     changeVatTitle: 'Btw-tarief',
+    edit: 'Uren bewerken',
+    editLabel: 'Bewerk {{title}}, {{date}}',
     applyVatToAll: 'Voor alle gekozen uren',
   },
   vatRates: {
@@ -153,13 +155,15 @@ export const invoiceEditor = {
       total: 'Het totaal is nu {{total}}.',
       profile: 'Je bedrijfsgegevens zijn aangepast.',
       client: 'De klantgegevens zijn aangepast.',
+      zeroRateReason: 'De reden voor 0% btw is veranderd.',
     },
   },
   smallBusinessLimit: {
     title: 'Je gaat over de KOR-grens',
     message:
-      'Met deze factuur komt je omzet in {{year}} op {{revenue}}. Boven {{limit}} vervalt de KOR en reken je btw, ook al op deze factuur. Pas dan eerst je btw-status aan.',
-    changeStatus: 'Btw-status aanpassen',
+      'Met deze factuur komt je omzet in {{year}} op {{revenue}}. Boven {{limit}} vervalt de KOR en reken je btw, ook al op deze factuur. Meld dat bij de Belastingdienst.\n\nKies je voor btw, dan gaan ook je sjablonen, open uren en concepten naar 21%.',
+    changeStatus: 'Vanaf nu btw rekenen',
+    statusChanged: 'Je rekent nu btw. Controleer de factuur.',
     sendAnyway: 'Toch versturen',
   },
   document: {

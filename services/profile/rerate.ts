@@ -2,7 +2,7 @@ import { listUninvoicedEntries } from '@/db/client-usage';
 import { listClients } from '@/db/clients';
 import { listConcepts } from '@/db/concepts';
 import { listTemplates } from '@/db/templates';
-import { getDefaultVatRate } from '@/domain/default-vat-rate';
+import { isRateOutdated, rerateDraft, rerateRecord } from '@/domain/invoice/rerating';
 import type { Database } from '@/types/database';
 import type { Concept } from '@/types/invoice';
 import type { Client, Template, TimeEntry, VatRate, VatStatus } from '@/types/records';
@@ -20,16 +20,11 @@ function rerateClient(
   concepts: Concept[],
   vatStatus: VatStatus,
 ): ReratedRecords {
-  const newRate = getDefaultVatRate(vatStatus, client);
-
-  // Under the standard status a rate of 9% or 21% was chosen deliberately, so it stays.
-  function isOutdated({ vatRate }: { vatRate: VatRate | null }): boolean {
-    if (vatRate === null || vatRate === newRate) return false;
-    return vatStatus !== 'standard' || vatRate === 0;
+  function isOutdated(record: { vatRate: VatRate | null }): boolean {
+    return isRateOutdated(record, vatStatus, client);
   }
-
-  function applyRate<T extends { vatRate: VatRate | null }>(record: T): T {
-    return isOutdated(record) ? { ...record, vatRate: newRate } : record;
+  function applyRate<T extends Template | TimeEntry>(record: T): T {
+    return rerateRecord(record, vatStatus, client);
   }
 
   return {
@@ -38,11 +33,7 @@ function rerateClient(
     concepts: concepts
       .filter((concept) => concept.clientId === client.id)
       .filter((concept) => [...concept.entries, ...concept.manualLines].some(isOutdated))
-      .map((concept) => ({
-        ...concept,
-        entries: concept.entries.map(applyRate),
-        manualLines: concept.manualLines.map(applyRate),
-      })),
+      .map((concept) => rerateDraft(concept, vatStatus, client)),
   };
 }
 

@@ -2,6 +2,7 @@ import { listConcepts } from '@/db/concepts';
 import { getProfile } from '@/db/profile';
 import { runTransaction } from '@/db/transaction';
 import { EMPTY_PROFILE } from '@/domain/empty-profile';
+import { hasStaleZeroRateReason, type VatStatusChange } from '@/domain/invoice/rerating';
 import type { ProfileFormOutput } from '@/domain/schemas/profile-form';
 import { saveRecords } from '@/services/save-records';
 import { saveSetting } from '@/services/save-setting';
@@ -17,15 +18,9 @@ function rerateRecords(context: WriteContext, vatStatus: VatStatus): void {
   saveRecords(context, 'concept', concepts);
 }
 
-/** A stale reason would print the wrong legal wording, so it goes also when the rates stay. */
-function clearStaleZeroRateReasons(
-  context: WriteContext,
-  previousStatus: VatStatus,
-  vatStatus: VatStatus,
-): void {
-  const staleConcepts = listConcepts(context.database).filter(
-    ({ zeroRateReason }) =>
-      zeroRateReason !== null && (zeroRateReason === previousStatus || vatStatus !== 'standard'),
+function clearStaleZeroRateReasons(context: WriteContext, change: VatStatusChange): void {
+  const staleConcepts = listConcepts(context.database).filter((concept) =>
+    hasStaleZeroRateReason(concept, change),
   );
   saveRecords(
     context,
@@ -37,7 +32,7 @@ function clearStaleZeroRateReasons(
 /** Saves the profile and, with `shouldRerate`, the rates that follow from its VAT status. */
 export function saveProfile(
   context: WriteContext,
-  fields: ProfileFormOutput,
+  fields: Partial<ProfileFormOutput>,
   { shouldRerate }: { shouldRerate: boolean },
 ): void {
   const { database } = context;
@@ -46,9 +41,12 @@ export function saveProfile(
     const previousProfile = getProfile(database) ?? EMPTY_PROFILE;
     saveRecords(context, 'profile', [{ ...previousProfile, ...fields }]);
     saveSetting(database, 'hasSeenOnboarding', true);
-    if (shouldRerate) rerateRecords(context, fields.vatStatus);
-    if (fields.vatStatus !== previousProfile.vatStatus) {
-      clearStaleZeroRateReasons(context, previousProfile.vatStatus, fields.vatStatus);
+
+    const previousStatus = previousProfile.vatStatus;
+    const { vatStatus = previousStatus } = fields;
+    if (shouldRerate) rerateRecords(context, vatStatus);
+    if (vatStatus !== previousStatus) {
+      clearStaleZeroRateReasons(context, { previousStatus, vatStatus, shouldRerate });
     }
   });
 }

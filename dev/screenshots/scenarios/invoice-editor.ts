@@ -158,6 +158,8 @@ export const scenarios: Scenario[] = [
       await context.tap('Voorbeeld');
       await context.tap('Verstuur');
       await context.capture('limit');
+      await context.tap('Vanaf nu btw rekenen');
+      await context.capture('with-vat');
     },
   },
   {
