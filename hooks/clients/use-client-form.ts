@@ -14,6 +14,7 @@ import {
 import { toClientFormValues } from '@/domain/schemas/client-form';
 import type { TemplateEdit, TemplateItem } from '@/domain/template-edits';
 import { useProfile } from '@/hooks/profile/use-profile';
+import { useDialog } from '@/hooks/use-dialog';
 import type { Client, VatRate } from '@/types/records';
 
 import { useTemplates } from './use-client-queries';
@@ -37,6 +38,7 @@ export function useClientForm(client: Client | undefined): ClientForm {
   const { t } = useTranslation();
   const { createId } = useDependencies();
   const { vatStatus, defaultRateCents } = useProfile();
+  const { confirm } = useDialog();
   const saveClient = useSaveClient();
   const [clientId] = useState(() => client?.id ?? createId());
   const [hourlyTemplateId] = useState(createId);
@@ -71,7 +73,21 @@ export function useClientForm(client: Client | undefined): ClientForm {
     templateState.editTemplate(edit);
   }
 
-  function save({ hourlyRate, ...fields }: ClientEditorOutput): Promise<Client | null> {
+  async function confirmWithoutRate(): Promise<boolean> {
+    const isConfirmed = await confirm({
+      title: t('clients.withoutRate.title'),
+      message: t('clients.withoutRate.message'),
+      confirmLabel: t('clients.withoutRate.confirm'),
+      cancelLabel: t('clients.withoutRate.cancel'),
+    });
+    if (!isConfirmed) form.setFocus('hourlyRate');
+    return isConfirmed;
+  }
+
+  async function save({ hourlyRate, ...fields }: ClientEditorOutput): Promise<Client | null> {
+    const hasNoRate = !client && hourlyRate === null && templateState.edits.length === 0;
+    if (hasNoRate && !(await confirmWithoutRate())) return null;
+
     const hourlyEdits = hourlyRate === null ? [] : [{ ...hourlyTemplate, priceCents: hourlyRate }];
     return saveClient({
       clientId,

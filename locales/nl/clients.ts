@@ -50,6 +50,13 @@ export const clients = {
       },
     },
   },
+  withoutRate: {
+    title: 'Opslaan zonder uurtarief?',
+    message:
+      'Je kunt deze klant dan een vaste prijs factureren. Om uren te schrijven heb je een tarief nodig.',
+    confirm: 'Zonder tarief opslaan',
+    cancel: 'Tarief invullen',
+  },
   archive: {
     action: 'Klant archiveren',
     hint: 'Een klant met uren of facturen kun je niet verwijderen, wel archiveren.',

@@ -3,6 +3,7 @@ import { getLastSequence } from '@/db/counters';
 import { getLastInvoicedClientId } from '@/db/invoice-suggestions';
 import { getPreviousInvoice } from '@/db/invoices';
 import { getRecord } from '@/db/records';
+import { getDefaultVatRate } from '@/domain/default-vat-rate';
 import { getChargeableVatRate } from '@/domain/invoice/lines';
 import {
   type PreparedInvoice,
@@ -26,11 +27,17 @@ export interface DraftReview extends PreparedInvoice {
   defaultVatRate: VatRate;
 }
 
-function getDefaultVatRate(database: Database, client: Client, content: InvoiceContent): VatRate {
+function getManualLineVatRate(
+  database: Database,
+  client: Client,
+  content: InvoiceContent,
+): VatRate {
   const templateId = client.defaultTemplateId;
   const template = templateId ? getRecord(database, 'template', templateId) : undefined;
-  const vatRate = content.lines[0]?.vatRate ?? template?.vatRate ?? 21;
-  return getChargeableVatRate(vatRate, content.profileSnapshot.vatStatus);
+  const { vatStatus } = content.profileSnapshot;
+  const vatRate =
+    content.lines[0]?.vatRate ?? template?.vatRate ?? getDefaultVatRate(vatStatus, client);
+  return getChargeableVatRate(vatRate, vatStatus);
 }
 
 /** Returns all that the editor derives from `draft`, or `undefined` if its client is unknown. */
@@ -62,6 +69,6 @@ export function reviewDraft(
     hasSequenceGap: sequence > nextSequence && getLastInvoicedClientId(database) !== undefined,
     laterDatedInvoice:
       previousInvoice && previousInvoice.invoiceDate > invoiceDate ? previousInvoice : null,
-    defaultVatRate: getDefaultVatRate(database, client, prepared.content),
+    defaultVatRate: getManualLineVatRate(database, client, prepared.content),
   };
 }
