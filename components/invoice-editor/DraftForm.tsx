@@ -94,6 +94,7 @@ export function DraftForm(props: DraftFormProps): ReactNode {
         entries={selectableEntries}
         selectedEntries={review.billableDraft.entries}
         canChargeVat={review.content.profileSnapshot.vatStatus === 'standard'}
+        hasManualLines={draft.manualLines.length > 0}
         editSelection={props.editSelection}
         header={header}
         footer={!isLongList && otherSections}

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +18,7 @@ interface EntryListProps {
   entries: BillableEntry[];
   selectedEntries: ConceptEntry[];
   canChargeVat: boolean;
+  hasManualLines: boolean;
   editSelection: EditSelection;
   header: ReactNode;
   footer: ReactNode;
@@ -25,8 +27,13 @@ interface EntryListProps {
 // FlashList would keep the first row in place, and so push a new notice off the top.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+function openEntry(entry: BillableEntry): void {
+  router.push(`/entry/${entry.id}`);
+}
+
 export function EntryList(props: EntryListProps): ReactNode {
-  const { entries, selectedEntries, canChargeVat, editSelection, header, footer } = props;
+  const { entries, selectedEntries, canChargeVat, hasManualLines, editSelection, header, footer } =
+    props;
   const [vatEntry, setVatEntry] = useState<BillableEntry | null>(null);
   const chosenRates = useMemo(
     () => new Map(selectedEntries.map((entry) => [entry.entryId, entry.vatRate])),
@@ -54,11 +61,13 @@ export function EntryList(props: EntryListProps): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             {header}
-            <EntryListHeading
-              entries={entries}
-              selectedIds={chosenRates}
-              editSelection={editSelection}
-            />
+            {(entries.length > 0 || !hasManualLines) && (
+              <EntryListHeading
+                entries={entries}
+                selectedIds={chosenRates}
+                editSelection={editSelection}
+              />
+            )}
           </View>
         }
         ListFooterComponent={<View className={entries.length > 0 ? 'pt-3' : ''}>{footer}</View>}
@@ -71,6 +80,7 @@ export function EntryList(props: EntryListProps): ReactNode {
             isLast={index === entries.length - 1}
             editSelection={editSelection}
             onEditVat={setVatEntry}
+            onEditEntry={openEntry}
           />
         )}
       />
@@ -79,6 +89,7 @@ export function EntryList(props: EntryListProps): ReactNode {
           vatRate={getVatRate(vatEntry)}
           canApplyToAll={chosenRates.size > 1}
           onChange={handleVatChange}
+          onEditEntry={() => openEntry(vatEntry)}
           onClose={() => setVatEntry(null)}
         />
       )}

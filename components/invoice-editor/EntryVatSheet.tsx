@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionRow } from '@/components/ui/ActionRow';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,17 +14,23 @@ interface EntryVatSheetProps {
   vatRate: VatRate;
   canApplyToAll: boolean;
   onChange: (vatRate: VatRate, isForAll: boolean) => void;
+  onEditEntry: () => void;
   onClose: () => void;
 }
 
 export function EntryVatSheet(props: EntryVatSheetProps): ReactNode {
-  const { vatRate, canApplyToAll, onChange, onClose } = props;
+  const { vatRate, canApplyToAll, onChange, onEditEntry, onClose } = props;
   const { t } = useTranslation();
   const [isForAll, setIsForAll] = useState(false);
 
   function handleSelect(selectedRate: VatRate): void {
     onChange(selectedRate, isForAll);
     onClose();
+  }
+
+  function handleEditEntry(): void {
+    onClose();
+    onEditEntry();
   }
 
   // The switch comes first, because choosing a rate closes the sheet.
@@ -48,6 +55,13 @@ export function EntryVatSheet(props: EntryVatSheetProps): ReactNode {
             onPress={() => handleSelect(value)}
           />
         ))}
+      </RowGroup>
+      <RowGroup>
+        <ActionRow
+          icon="create-outline"
+          label={t('invoiceEditor.entries.edit')}
+          onPress={handleEditEntry}
+        />
       </RowGroup>
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/domain/dates';
@@ -24,12 +25,14 @@ interface SelectableEntryRowProps {
   isLast: boolean;
   editSelection: EditSelection;
   onEditVat: (entry: BillableEntry) => void;
+  onEditEntry: (entry: BillableEntry) => void;
 }
 
 export const SelectableEntryRow = memo(function SelectableEntryRow(
   props: SelectableEntryRowProps,
 ): ReactNode {
-  const { entry, isSelected, vatRate, isFirst, isLast, editSelection, onEditVat } = props;
+  const { entry, isSelected, vatRate, isFirst, isLast, editSelection, onEditVat, onEditEntry } =
+    props;
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const title = entry.templateName || t('invoiceEditor.entries.untitled');
@@ -59,6 +62,16 @@ export const SelectableEntryRow = memo(function SelectableEntryRow(
     </Pressable>
   );
 
+  // With a VAT button, its sheet leads to the entry.
+  const editButton = (
+    <IconButton
+      variant="ghost"
+      icon="create-outline"
+      accessibilityLabel={t('invoiceEditor.entries.editLabel', { title, date })}
+      onPress={() => onEditEntry(entry)}
+    />
+  );
+
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <CheckboxRow
@@ -67,7 +80,7 @@ export const SelectableEntryRow = memo(function SelectableEntryRow(
         amount={isAmountAboveVat ? undefined : amount}
         isChecked={isSelected}
         onChange={() => editSelection((selection) => toggleEntry(selection, entry.id))}
-        trailing={vatButton}
+        trailing={vatButton || editButton}
       />
     </RowGroupItem>
   );

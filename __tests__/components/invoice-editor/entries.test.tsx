@@ -124,3 +124,22 @@ test('without a client, the editor appears once one is added', async () => {
 
   expect(screen.getByRole('button', { name: 'Klant, De Linde' })).toBeOnTheScreen();
 });
+
+test('an entry is corrected without leaving the invoice', async () => {
+  await renderWithEntries(['2026-03-02']);
+  await pressButton(/^Btw 21%/);
+  await pressButton('Uren bewerken');
+
+  fireEvent.changeText(screen.getByLabelText('Gewerkte uren'), '4');
+  await pressButton('Opslaan');
+
+  expect(getTotalLabel()).toBe('Totaal, € 387,20, waarvan € 67,20 btw');
+});
+
+test('an entry without a VAT button has an edit button', async () => {
+  const { entries } = await renderWithEntries(['2026-03-02'], { vatStatus: 'exempt' });
+
+  await pressButton('Bewerk Consultancy, 02-03-2026');
+
+  expect(screen).toHavePathname(`/entry/${entries[0]?.id}`);
+});

@@ -106,3 +106,23 @@ test('the reference and the note reach the document', async () => {
 
   expect(getPreviewText()).toMatch(/PO-77.*Bedankt voor de opdracht/);
 });
+
+test('an invoice of manual lines only stops asking for a line', async () => {
+  const { dependencies } = await createBusiness();
+  await renderApp({ dependencies, url: '/invoice/new' });
+
+  await addManualLine({ title: 'Logo', price: '400' });
+
+  expect(screen.queryByText('Geen open uren')).toBeNull();
+});
+
+test('a line for a business abroad without templates starts at 0%', async () => {
+  const { dependencies, client } = await createBusiness();
+  const abroad = { country: 'BE', vatId: 'BE0123456749', defaultTemplateId: null } as const;
+  updateRecord(dependencies, 'client', client.id, abroad);
+  await renderApp({ dependencies, url: '/invoice/new' });
+
+  await addManualLine({ title: 'Logo', price: '400' });
+
+  expect(getTotalLabel()).toBe('Totaal, € 400,00, zonder btw');
+});
