@@ -7,6 +7,7 @@ import { FooterResult } from '@/components/ui/FooterResult';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { formatDate } from '@/domain/dates';
+import { MAX_SEQUENCE } from '@/domain/limits';
 import { formatEuro } from '@/domain/money';
 import { useCreditNotePreview } from '@/hooks/invoices/use-credit-note-preview';
 import type { InvoiceDetails } from '@/hooks/invoices/use-invoice-details';
@@ -19,6 +20,8 @@ interface CreditNotePreviewProps {
   details: InvoiceDetails;
 }
 
+type RefusalCause = 'notCreditable' | 'alreadyCredited' | 'sequenceTooLarge';
+
 export function CreditNotePreview({ details }: CreditNotePreviewProps): ReactNode {
   const { t } = useTranslation();
   const { invoice, creditNotes } = details;
@@ -26,8 +29,14 @@ export function CreditNotePreview({ details }: CreditNotePreviewProps): ReactNod
     useCreditNotePreview(invoice);
   const title = t('invoices.creditNote.title');
 
-  if (invoice.creditOfId || (creditNotes.length > 0 && !isIssuedHere)) {
-    const cause = invoice.creditOfId ? 'notCreditable' : 'alreadyCredited';
+  function findRefusalCause(): RefusalCause | null {
+    if (invoice.creditOfId) return 'notCreditable';
+    if (creditNotes.length > 0 && !isIssuedHere) return 'alreadyCredited';
+    return content.sequence > MAX_SEQUENCE ? 'sequenceTooLarge' : null;
+  }
+
+  const cause = findRefusalCause();
+  if (cause) {
     return (
       <StackScreen title={title}>
         <NothingToDoState

@@ -30,11 +30,15 @@ export function useInvoiceCorrections({ invoice, status }: InvoiceDetails): Invo
   }
 
   async function confirmRebilling(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('invoices.rebill.confirmTitle'),
-      message: t('invoices.rebill.confirmMessage'),
-      confirmLabel: t('invoices.rebill.confirm'),
-    });
+    // Only unlinking entries cannot be undone.
+    const hasEntries = invoice.lines.some((line) => line.entries.length > 0);
+    const isConfirmed =
+      !hasEntries ||
+      (await confirm({
+        title: t('invoices.rebill.confirmTitle'),
+        message: t('invoices.rebill.confirmMessage'),
+        confirmLabel: t('invoices.rebill.confirm'),
+      }));
     if (!isConfirmed) return;
 
     attemptWrite(() => {

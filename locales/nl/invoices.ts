@@ -94,6 +94,9 @@ export const invoices = {
       'Dit wordt nu creditnota {{number}}, met de datum {{date}}. Klopt dat? Verstuur hem dan.',
     alreadyCreditedTitle: 'Al gecrediteerd',
     alreadyCreditedMessage: 'Deze factuur heeft al een creditnota. Je vindt hem bij de factuur.',
+    sequenceTooLargeTitle: 'Er is geen volgend nummer',
+    sequenceTooLargeMessage:
+      'Volgnummer 999999 is dit jaar al gebruikt, en hoger kan niet. Corrigeer met een nieuwe factuur: kies een lager, vrij nummer en trek het bedrag af als korting.',
     notCreditableTitle: 'Dit is al een creditnota',
     notCreditableMessage: 'Die kun je niet crediteren. Maak zo nodig een nieuwe factuur.',
   },

@@ -3,6 +3,7 @@ import { getInvoice, listCreditNotes } from '@/db/invoices';
 import { runTransaction } from '@/db/transaction';
 import { getToday, getYear } from '@/domain/dates';
 import { buildCreditNoteContent } from '@/domain/invoice/credit-note';
+import { MAX_SEQUENCE } from '@/domain/limits';
 import { getActiveLogoHash } from '@/services/pro/pro-status';
 import type { Database } from '@/types/database';
 import type { WriteContext } from '@/types/dependencies';
@@ -36,6 +37,9 @@ export function createCreditNote(context: WriteContext, invoiceId: string): stri
 
     const id = createId();
     const content = prepareCreditNote(database, invoice, clock.getNow());
+    if (content.sequence > MAX_SEQUENCE) {
+      throw new Error(`Credit note sequence ${content.sequence} exceeds ${MAX_SEQUENCE}.`);
+    }
     issueInvoice(context, content, { id, sourceConceptId: null });
     return id;
   });

@@ -36,6 +36,15 @@ describe('the preview', () => {
     expect(listCreditNotes(dependencies.database, invoice.id)).toEqual([]);
   });
 
+  test('refuses a credit note after the highest sequence', async () => {
+    await renderApp(await createSentInvoice({ sequence: 999_999 }));
+
+    await pressButton('Creditnota');
+
+    expect(screen.getByText('Er is geen volgend nummer')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Verstuur creditnota' })).toBeNull();
+  });
+
   test('shares the credit note and returns to the credited invoice', async () => {
     const { dependencies } = await openPreview();
 
@@ -109,6 +118,20 @@ describe('a credited invoice', () => {
 
     const [concept] = listConcepts(dependencies.database);
     expect(screen).toHavePathname(`/concept/${concept?.id}`);
+  });
+
+  test('is billed again without a question when it has no entries', async () => {
+    const line = { id: 'line', date: '2026-03-10', title: 'Logo', unit: 'piece' } as const;
+    const sent = await createSentInvoice({
+      entries: [],
+      manualLines: [{ ...line, quantityHundredths: 100, priceCents: 40_000, vatRate: 21 }],
+    });
+    createCreditNote(sent.dependencies, sent.invoice.id);
+    await renderApp(sent);
+
+    await pressButton('Opnieuw factureren');
+
+    expect(listConcepts(sent.dependencies.database)).toHaveLength(1);
   });
 
   test('keeps its entries when billing again is cancelled', async () => {
