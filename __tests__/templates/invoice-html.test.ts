@@ -148,6 +148,15 @@ describe('the timesheet', () => {
     );
   });
 
+  it.each([
+    ['2027-03-27', 800, 'Consultancy Een uur korter: de zomertijd ging in 22:00'],
+    ['2027-10-30', 1000, 'Consultancy Een uur langer: de wintertijd ging in 22:00'],
+    ['2027-10-30', 900, 'Consultancy 22:00'],
+  ])('shows the night of %s, billed as %i, as "%s"', (date, quantityHundredths, expected) => {
+    const entries = [{ date, start: '22:00', end: '07:00', quantityHundredths, description: '' }];
+    expect(renderText({ client, entries })).toContain(expected);
+  });
+
   it('orders the entries of all lines by date', () => {
     const entries = [
       { date: '2026-03-02', description: 'eerste' },

@@ -109,6 +109,8 @@ export const documents = {
     for: 'Voor',
     nextDay: '+1 dag',
     minutes: '{{minutes}} min',
+    summerTime: 'Een uur korter: de zomertijd ging in',
+    winterTime: 'Een uur langer: de wintertijd ging in',
   },
   vatOverview: {
     title: 'Btw-overzicht',

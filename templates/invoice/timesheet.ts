@@ -1,4 +1,5 @@
 import { formatDate } from '@/domain/dates';
+import { findClockChange, getEntryRange } from '@/domain/entries/entry-range';
 import { formatQuantityWithUnit } from '@/locales/format';
 import { t } from '@/locales/i18n';
 import type { BilledEntry, InvoiceContent, InvoiceLine } from '@/types/invoice';
@@ -16,12 +17,22 @@ function compareRows(first: TimesheetRow, second: TimesheetRow): number {
   return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
+/** Explains to the client why the hours differ from what the row's times suggest. */
+function renderClockChangeNote(row: TimesheetRow): Markup | null {
+  const range = getEntryRange(row);
+  const clockChange = range && findClockChange(range);
+  if (!clockChange || clockChange.clockHundredths === row.quantityHundredths) return null;
+
+  const key = row.quantityHundredths < clockChange.clockHundredths ? 'summerTime' : 'winterTime';
+  return markup`<small>${t(`documents.timesheet.${key}`)}</small>`;
+}
+
 function renderRow(row: TimesheetRow): Markup {
   const endsNextDay = row.start !== null && row.end !== null && row.end <= row.start;
   return markup`
     <tr>
       <td class="nowrap">${formatDate(row.date)}</td>
-      <td class="text">${row.title}${row.description && markup`<small>${row.description}</small>`}</td>
+      <td class="text">${row.title}${row.description && markup`<small>${row.description}</small>`}${renderClockChangeNote(row)}</td>
       <td class="number">${row.start}</td>
       <td class="number">${row.end}${endsNextDay && markup`<small>${t('documents.timesheet.nextDay')}</small>`}</td>
       <td class="number">${row.breakMinutes > 0 && t('documents.timesheet.minutes', { minutes: row.breakMinutes })}</td>
