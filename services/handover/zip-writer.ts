@@ -9,6 +9,10 @@ export interface ZipWriter {
   end(): void;
 }
 
+// Info-ZIP's unzip reads the name of an MS-DOS entry as code page 437, despite its UTF-8 flag.
+const UNIX_OS = 3;
+const REGULAR_FILE_ATTRIBUTES = 0o100644 << 16;
+
 /** Streams each entry to `output` as it is added. A path that is taken gets a number. */
 export function createZipWriter(output: ExportWriter, modifiedAt: Date): ZipWriter {
   const zip = new Zip((error, chunk) => {
@@ -29,6 +33,8 @@ export function createZipWriter(output: ExportWriter, modifiedAt: Date): ZipWrit
 
   function addEntry(entry: ZipDeflate | ZipPassThrough, bytes: Uint8Array): void {
     entry.mtime = modifiedAt;
+    entry.os = UNIX_OS;
+    entry.attrs = REGULAR_FILE_ATTRIBUTES;
     zip.add(entry);
     entry.push(bytes, true);
   }

@@ -40,6 +40,17 @@ test('holds the overview, each invoice as PDF and UBL, and the hours', async () 
   );
 });
 
+test('marks its entries as Unix files, whose names unzip reads as UTF-8', async () => {
+  const { device } = await createDevice();
+
+  const { file } = await createHandover(device, YEAR);
+
+  const bytes = Buffer.from(await device.files.readBytes(file));
+  const centralHeaderOffset = bytes.lastIndexOf('PK\x01\x02');
+  const hostSystem = bytes[centralHeaderOffset + 5];
+  expect(hostSystem).toBe(3);
+});
+
 test('holds only the invoices of a chosen quarter', async () => {
   const { device, client } = await createDevice();
   addInvoice(device, client, { invoiceDate: '2026-04-01' });
