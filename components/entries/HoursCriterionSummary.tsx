@@ -16,16 +16,17 @@ interface HoursCriterionSummaryProps {
   criterion: HoursCriterion;
 }
 
+/** Above this, a weekly figure is no longer advice. */
+const MAX_WEEKLY_HOURS = 80;
+
 function formatRemainingHours(criterion: HoursCriterion): string {
   const remaining = formatHours(criterion.remainingHundredths);
   if (criterion.remainingDayCount === 0) return t('entries.criterion.missed', { remaining });
-  if (criterion.remainingDayCount <= 7) {
-    return t('entries.criterion.remainingInLastWeek', { remaining });
-  }
-  return t('entries.criterion.remaining', {
-    remaining,
-    weeklyHours: calculateWeeklyHours(criterion),
-  });
+
+  const weeklyHours = calculateWeeklyHours(criterion);
+  return criterion.remainingDayCount <= 7 || weeklyHours > MAX_WEEKLY_HOURS
+    ? t('entries.criterion.remaining', { remaining })
+    : t('entries.criterion.remainingPerWeek', { remaining, weeklyHours });
 }
 
 export function HoursCriterionSummary({ criterion }: HoursCriterionSummaryProps): ReactNode {

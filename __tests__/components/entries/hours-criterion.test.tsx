@@ -38,3 +38,12 @@ test('is met at exactly 1,225 hours', async () => {
 
   expect(screen.getByText('Gehaald')).toBeOnTheScreen();
 });
+
+test('gives no weekly figure that nobody could work', async () => {
+  const { dependencies, client } = await createBusiness({ now: '2026-11-01T12:00:00Z' });
+  addEntry(dependencies, client);
+
+  await renderApp({ dependencies, url: '/hours-criterion' });
+
+  expect(screen.getByText('Nog 1.217,00 uur te gaan.')).toBeOnTheScreen();
+});
