@@ -30,7 +30,8 @@ export function RowContent({
 
   return (
     <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <View className={mergeClasses('shrink grow', isLargeText ? 'w-full' : 'w-24')}>
+      {/* No `shrink`: Yoga gives a sole child that grows and shrinks no width, so nothing wraps. */}
+      <View className={mergeClasses('max-w-full grow', isLargeText ? 'w-full' : 'w-24')}>
         <Text variant="bodyStrong" numberOfLines={lineCount}>
           {title}
         </Text>
