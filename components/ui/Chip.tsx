@@ -29,7 +29,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-h-11 min-w-11 max-w-72 justify-center active:opacity-70"
+      className="min-h-11 min-w-11 max-w-72 justify-center py-1 active:opacity-70"
     >
       <View
         className={mergeClasses(
