@@ -3,12 +3,12 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { normalizeForSearch } from '@/domain/text';
 import type { ClientOverview } from '@/hooks/clients/use-client-queries';
+import { useSplitView } from '@/hooks/use-split-view';
 import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
 import { GUTTER } from '@/theme/layout';
 
@@ -49,6 +49,7 @@ function buildListItems(overviews: ClientOverview[], query: string): ListItem[] 
 
 export function ClientList({ overviews }: ClientListProps): ReactNode {
   const { t } = useTranslation();
+  const { selectedId, openDetail } = useSplitView();
   const tabBarInset = useTabBarInset();
   const [query, setQuery] = useState('');
   const hasSearch = overviews.length > MAX_CLIENT_COUNT_WITHOUT_SEARCH || query !== '';
@@ -61,9 +62,13 @@ export function ClientList({ overviews }: ClientListProps): ReactNode {
         className="pb-2.5 pt-4"
       />
     ) : (
-      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <ClientRow overview={item.overview} />
-      </RowGroupItem>
+      <ClientRow
+        overview={item.overview}
+        isFirst={item.isFirst}
+        isLast={item.isLast}
+        isSelected={item.overview.client.id === selectedId}
+        openDetail={openDetail}
+      />
     );
   }
 

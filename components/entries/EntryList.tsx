@@ -2,7 +2,6 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { getYear } from '@/domain/dates';
 import type { EntryListItem } from '@/domain/entries/list-items';
 import { useEntryPages } from '@/hooks/entries/use-entry-pages';
@@ -34,14 +33,14 @@ export function EntryList({ clientId, header, emptyState, onRepeat }: EntryListP
 
       const { entry, isFirst, isLast } = item;
       return (
-        <RowGroupItem isFirst={isFirst} isLast={isLast}>
-          <EntryRow
-            entry={entry}
-            isSelected={entry.id === selectedId}
-            onPress={() => openDetail(entry.id, `/entry/${entry.id}`)}
-            onLongPress={() => onRepeat(entry)}
-          />
-        </RowGroupItem>
+        <EntryRow
+          entry={entry}
+          isFirst={isFirst}
+          isLast={isLast}
+          isSelected={entry.id === selectedId}
+          openDetail={openDetail}
+          onRepeat={onRepeat}
+        />
       );
     },
     [currentYear, selectedId, openDetail, onRepeat],

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { deepEqual } from 'fast-equals';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +15,10 @@ interface WeekHeaderProps {
   currentYear: number;
 }
 
-export function WeekHeader({ week, currentYear }: WeekHeaderProps): ReactNode {
+export const WeekHeader = memo(function WeekHeader({
+  week,
+  currentYear,
+}: WeekHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { weekStart, hourHundredths, amountCents } = week;
 
@@ -36,4 +40,4 @@ export function WeekHeader({ week, currentYear }: WeekHeaderProps): ReactNode {
       </Text>
     </View>
   );
-}
+}, deepEqual);

@@ -1,3 +1,4 @@
+import { deepEqual } from 'fast-equals';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -84,4 +85,4 @@ export const SelectableEntryRow = memo(function SelectableEntryRow(
       />
     </RowGroupItem>
   );
-});
+}, deepEqual);

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { deepEqual } from 'fast-equals';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InitialsTile } from '@/components/ui/InitialsTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { formatEuro } from '@/domain/money';
 import { getConceptSelectionId } from '@/hooks/invoices/selection-ids';
-import { useSplitView } from '@/hooks/use-split-view';
+import type { OpenDetail } from '@/hooks/use-split-view';
 import type { ListedConcept } from '@/types/invoice-list';
 
 import { formatRowSubtitle } from './row-subtitle';
@@ -13,23 +15,28 @@ import { getStatusBadge } from './status-badge';
 
 interface ConceptRowProps {
   concept: ListedConcept;
+  isFirst: boolean;
+  isLast: boolean;
+  isSelected: boolean;
+  openDetail: OpenDetail;
 }
 
-export function ConceptRow({ concept }: ConceptRowProps): ReactNode {
+export const ConceptRow = memo(function ConceptRow(props: ConceptRowProps): ReactNode {
+  const { concept, isFirst, isLast, isSelected, openDetail } = props;
   const { t } = useTranslation();
-  const { selectedId, openDetail } = useSplitView();
   const { id, invoiceDate, totalCents, clientName = t('invoices.list.unknownClient') } = concept;
-  const selectionId = getConceptSelectionId(id);
 
   return (
-    <ListRow
-      leading={<InitialsTile name={clientName} />}
-      title={clientName}
-      subtitle={formatRowSubtitle(t('invoices.list.conceptNumber'), invoiceDate)}
-      amount={totalCents === undefined ? undefined : formatEuro(totalCents)}
-      badge={getStatusBadge({ type: 'concept' })}
-      isSelected={selectionId === selectedId}
-      onPress={() => openDetail(selectionId, `/concept/${id}`)}
-    />
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        leading={<InitialsTile name={clientName} />}
+        title={clientName}
+        subtitle={formatRowSubtitle(t('invoices.list.conceptNumber'), invoiceDate)}
+        amount={totalCents === undefined ? undefined : formatEuro(totalCents)}
+        badge={getStatusBadge({ type: 'concept' })}
+        isSelected={isSelected}
+        onPress={() => openDetail(getConceptSelectionId(id), `/concept/${id}`)}
+      />
+    </RowGroupItem>
   );
-}
+}, deepEqual);

@@ -3,8 +3,9 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { SyncNoticeBanner } from '@/components/sync/SyncNoticeBanner';
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { buildInvoiceListItems, type InvoiceListItem } from '@/domain/invoice/list-items';
+import { getConceptSelectionId } from '@/hooks/invoices/selection-ids';
+import { useSplitView } from '@/hooks/use-split-view';
 import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
 import { useToday } from '@/hooks/use-today';
 import { GUTTER } from '@/theme/layout';
@@ -24,23 +25,25 @@ interface InvoiceListViewProps {
 
 export function InvoiceListView({ list, onEndReached }: InvoiceListViewProps): ReactNode {
   const items = useMemo(() => buildInvoiceListItems(list), [list]);
+  const { selectedId, openDetail } = useSplitView();
   const tabBarInset = useTabBarInset();
   const today = useToday();
 
   const renderItem = useCallback<ListRenderItem<InvoiceListItem>>(
     ({ item }) => {
       if (item.type === 'year') return <YearHeader item={item} />;
+
+      const rowProps = { isFirst: item.isFirst, isLast: item.isLast, openDetail };
+      if (item.type === 'concept') {
+        const isSelected = getConceptSelectionId(item.concept.id) === selectedId;
+        return <ConceptRow concept={item.concept} isSelected={isSelected} {...rowProps} />;
+      }
+      const isSelected = item.invoice.id === selectedId;
       return (
-        <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-          {item.type === 'concept' ? (
-            <ConceptRow concept={item.concept} />
-          ) : (
-            <InvoiceRow invoice={item.invoice} today={today} />
-          )}
-        </RowGroupItem>
+        <InvoiceRow invoice={item.invoice} today={today} isSelected={isSelected} {...rowProps} />
       );
     },
-    [today],
+    [today, selectedId, openDetail],
   );
 
   return (

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { deepEqual } from 'fast-equals';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -9,7 +10,7 @@ interface YearHeaderProps {
   item: YearItem;
 }
 
-export function YearHeader({ item }: YearHeaderProps): ReactNode {
+export const YearHeader = memo(function YearHeader({ item }: YearHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { year, invoiceCount, conceptCount } = item;
   const counts = joinDetails(
@@ -18,4 +19,4 @@ export function YearHeader({ item }: YearHeaderProps): ReactNode {
   );
 
   return <SectionHeader title={String(year)} subtotal={counts} className="pb-2.5 pt-4" />;
-}
+}, deepEqual);

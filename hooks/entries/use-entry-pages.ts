@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
+import { useDependencies } from '@/context/DependenciesProvider';
 import { getRevision } from '@/db/commits';
 import type { EntryListItem } from '@/domain/entries/list-items';
 import { useQuery } from '@/hooks/use-query';
@@ -19,19 +20,27 @@ interface EntryPages {
 }
 
 export function useEntryPages(clientId: string | null): EntryPages {
-  const revision = useQuery(getRevision);
-  const [storedPages, setStoredPages] = useState(() => loadFirstPage(revision, clientId));
+  const { database } = useDependencies();
+  const [storedPages, setStoredPages] = useState(() =>
+    loadFirstPage(getRevision(database), clientId),
+  );
   const [visibleIndex, setVisibleIndex] = useState(0);
 
-  const loaded =
-    storedPages.clientId === clientId
-      ? refreshVisiblePages(revision, storedPages, visibleIndex)
-      : loadFirstPage(revision, clientId);
+  // All revisions of a database are deeply equal, so only changed items cause a render.
+  const loaded = useQuery(
+    useCallback(
+      (connection) =>
+        storedPages.clientId === clientId
+          ? refreshVisiblePages(getRevision(connection), storedPages, visibleIndex)
+          : loadFirstPage(getRevision(connection), clientId),
+      [storedPages, clientId, visibleIndex],
+    ),
+  );
   if (loaded !== storedPages) setStoredPages(loaded);
 
   return {
     items: useMemo(() => listLoadedItems(loaded), [loaded]),
-    loadMore: () => setStoredPages((pages) => loadNextPage(revision, pages)),
+    loadMore: () => setStoredPages((pages) => loadNextPage(getRevision(database), pages)),
     setVisibleWeek: (weekStart) =>
       setVisibleIndex(loaded.pages.findIndex((page) => page.from <= weekStart)),
   };
