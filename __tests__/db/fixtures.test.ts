@@ -40,7 +40,10 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('version %s', (version) => {
 
   async function restoreBackupFixture() {
     const dependencies = await createTestDependencies();
-    restoreBackup(dependencies, createPickedFile('backup.notuur', readFixture('backup.notuur')));
+    await restoreBackup(
+      dependencies,
+      createPickedFile('backup.notuur', readFixture('backup.notuur')),
+    );
     return dependencies;
   }
 

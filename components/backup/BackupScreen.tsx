@@ -12,7 +12,6 @@ import { useCreateBackup } from '@/hooks/backup/use-create-backup';
 import { useRestoreBackup } from '@/hooks/backup/use-restore-backup';
 import { useIsOnboarding } from '@/hooks/profile/use-onboarding';
 import { useCloseScreen } from '@/hooks/use-close-screen';
-import { useToast } from '@/hooks/use-toast';
 
 import { LastBackupCard } from './LastBackupCard';
 import { RestoreSheet } from './RestoreSheet';
@@ -25,7 +24,6 @@ const TOPICS = [
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const closeScreen = useCloseScreen();
   // A new device has nothing to back up yet, so it only offers to restore.
   const isOnboarding = useIsOnboarding();
@@ -34,9 +32,7 @@ export function BackupScreen(): ReactNode {
 
   async function handleRestore(): Promise<void> {
     const isRestored = await restoration.confirmRestore();
-    if (!isRestored) return;
-    showToast({ message: t('backup.restored'), tone: 'success' });
-    if (isOnboarding) closeScreen();
+    if (isRestored && isOnboarding) closeScreen();
   }
 
   function renderFooter(): ReactNode {
@@ -46,10 +42,14 @@ export function BackupScreen(): ReactNode {
         <TaskProgress label={t('backup.creating')} progress={progress} onCancel={cancelBackup} />
       );
     }
-    if (restoration.progress !== null) {
-      const { progress, cancelRestore } = restoration;
+    if (restoration.validationProgress !== null) {
+      const { validationProgress, cancelRestore } = restoration;
       return (
-        <TaskProgress label={t('backup.validating')} progress={progress} onCancel={cancelRestore} />
+        <TaskProgress
+          label={t('backup.validating')}
+          progress={validationProgress}
+          onCancel={cancelRestore}
+        />
       );
     }
     if (isOnboarding) {
@@ -91,7 +91,7 @@ export function BackupScreen(): ReactNode {
             <ActionRow
               icon="folder-open-outline"
               label={t('backup.restore')}
-              isBusy={creation.isCreating || restoration.progress !== null}
+              isBusy={creation.isCreating || restoration.validationProgress !== null}
               onPress={restoration.pickBackup}
             />
           </RowGroup>
@@ -100,7 +100,7 @@ export function BackupScreen(): ReactNode {
       {restoration.summary && (
         <RestoreSheet
           summary={restoration.summary}
-          isRestoring={restoration.isRestoring}
+          progress={restoration.restoreProgress}
           onConfirm={handleRestore}
           onClose={restoration.cancelRestore}
         />

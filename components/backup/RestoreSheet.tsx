@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { TaskProgress } from '@/components/ui/TaskProgress';
 import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { formatTimestamp } from '@/domain/dates';
@@ -13,7 +14,8 @@ import type { BackupSummary } from '@/hooks/backup/use-restore-backup';
 
 interface RestoreSheetProps {
   summary: BackupSummary;
-  isRestoring: boolean;
+  /** From 0 to 1, or `null` until the user has confirmed. */
+  progress: number | null;
   onConfirm: () => Promise<void>;
   onClose: () => void;
 }
@@ -29,7 +31,7 @@ function formatNumberList(numbers: string[]): string {
 
 export function RestoreSheet({
   summary: { createdAt, tradeName, counts, duplicateNumbers },
-  isRestoring,
+  progress,
   onConfirm,
   onClose,
 }: RestoreSheetProps): ReactNode {
@@ -42,11 +44,15 @@ export function RestoreSheet({
       title={t('backup.summary.title')}
       onClose={onClose}
       footer={
-        <Button
-          label={t(isRestoring ? 'backup.summary.restoring' : 'backup.summary.confirm')}
-          isBusy={isRestoring}
-          onPress={onConfirm}
-        />
+        progress === null ? (
+          <Button label={t('backup.summary.confirm')} onPress={onConfirm} />
+        ) : (
+          <TaskProgress
+            label={t('backup.summary.restoring')}
+            progress={progress}
+            onCancel={onClose}
+          />
+        )
       }
     >
       {duplicateNumbers.length > 0 && (

@@ -5,32 +5,36 @@ import { useDependencies } from '@/context/DependenciesProvider';
 import { BackupError } from '@/domain/backup/format';
 import { useDialog } from '@/hooks/use-dialog';
 import { useTask } from '@/hooks/use-task';
+import { useToast } from '@/hooks/use-toast';
 import { inspectBackup, type BackupSummary } from '@/services/backup/inspect-backup';
 import { restoreBackup } from '@/services/backup/restore-backup';
-import { yieldToUi } from '@/services/report-progress';
+import { TaskCancelledError } from '@/services/report-progress';
 import type { PickedFile } from '@/types/platform';
+import type { TaskOptions } from '@/types/task';
 
 export type { BackupSummary };
 
 interface BackupRestoration {
   /** Lets the user pick a file and validates it. A valid one sets `summary`. */
   pickBackup: () => Promise<void>;
-  /** The validation's progress, or `null` while none runs. */
-  progress: number | null;
+  /** From 0 to 1, or `null` while no file is being validated. */
+  validationProgress: number | null;
   summary: BackupSummary | null;
-  /** Resolves to whether the picked backup was restored. It explains a failure itself. */
+  /** Resolves to whether the picked backup was restored. It reports the outcome itself. */
   confirmRestore: () => Promise<boolean>;
   cancelRestore: () => void;
-  isRestoring: boolean;
+  /** From 0 to 1, or `null` while no backup is being restored. */
+  restoreProgress: number | null;
 }
 
 export function useRestoreBackup(): BackupRestoration {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const { showMessage } = useDialog();
-  const { progress, runTask, cancelTask } = useTask();
+  const { showToast } = useToast();
+  const validation = useTask();
+  const restoration = useTask();
   const [backup, setBackup] = useState<{ file: PickedFile; summary: BackupSummary } | null>(null);
-  const [isRestoring, setIsRestoring] = useState(false);
 
   function showFailure(error: unknown, otherCause: 'unreadable' | 'storage'): void {
     const cause = error instanceof BackupError ? error.refusal : otherCause;
@@ -44,7 +48,7 @@ export function useRestoreBackup(): BackupRestoration {
     try {
       const file = await dependencies.filePicker.pickFile();
       if (!file) return;
-      const summary = await runTask((options) =>
+      const summary = await validation.runTask((options) =>
         inspectBackup(dependencies.database, file, options),
       );
       if (summary) setBackup({ file, summary });
@@ -53,29 +57,39 @@ export function useRestoreBackup(): BackupRestoration {
     }
   }
 
-  async function confirmRestore(): Promise<boolean> {
-    if (!backup) return false;
-    setIsRestoring(true);
-    // The transaction blocks the JavaScript thread, so the busy state must render first.
-    await yieldToUi();
+  async function restoreFile(file: PickedFile, options: TaskOptions): Promise<boolean> {
     try {
-      restoreBackup(dependencies, backup.file);
+      await restoreBackup(dependencies, file, options);
       dependencies.haptics.notifySuccess();
+      showToast({ message: t('backup.restored'), tone: 'success' });
       return true;
     } catch (error) {
-      showFailure(error, 'storage');
+      if (error instanceof TaskCancelledError) showToast({ message: t('backup.restoreCancelled') });
+      else showFailure(error, 'storage');
       return false;
     } finally {
-      setIsRestoring(false);
       setBackup(null);
     }
   }
 
-  function cancelRestore(): void {
-    cancelTask();
-    setBackup(null);
+  async function confirmRestore(): Promise<boolean> {
+    if (!backup) return false;
+    return (await restoration.runTask((options) => restoreFile(backup.file, options))) ?? false;
   }
 
-  const summary = backup?.summary ?? null;
-  return { pickBackup, progress, summary, confirmRestore, cancelRestore, isRestoring };
+  function cancelRestore(): void {
+    validation.cancelTask();
+    restoration.cancelTask();
+    // During a restore the sheet keeps covering the app until the transaction has rolled back.
+    if (restoration.progress === null) setBackup(null);
+  }
+
+  return {
+    pickBackup,
+    validationProgress: validation.progress,
+    summary: backup?.summary ?? null,
+    confirmRestore,
+    cancelRestore,
+    restoreProgress: restoration.progress,
+  };
 }

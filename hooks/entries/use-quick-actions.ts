@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
+import { deferWhileBusy } from '@/db/transaction';
 import { useToast } from '@/hooks/use-toast';
 import type { QuickActionId } from '@/types/platform';
 
@@ -11,7 +12,7 @@ import { useRunningTimer, useTimerActions } from './use-timer';
 /** Offers the home screen's quick actions and handles them, also the one that launched the app. */
 export function useQuickActions(): void {
   const { t } = useTranslation();
-  const { quickActions } = useDependencies();
+  const { database, quickActions } = useDependencies();
   const { showToast } = useToast();
   const timer = useRunningTimer();
   const timerActions = useTimerActions();
@@ -39,5 +40,8 @@ export function useQuickActions(): void {
     else router.push(id === 'newEntry' ? '/entry/new' : '/invoice/new');
   });
 
-  useEffect(() => quickActions.subscribe((id) => handleAction(id)), [quickActions]);
+  useEffect(
+    () => quickActions.subscribe((id) => deferWhileBusy(database, () => handleAction(id))),
+    [database, quickActions],
+  );
 }

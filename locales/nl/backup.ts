@@ -20,7 +20,7 @@ export const backup = {
   },
   security: {
     title: 'Houd het bestand voor jezelf',
-    message: 'Er zit geen wachtwoord op. Je inlog en je Pro-abonnement staan er niet in.',
+    message: 'Er zit geen wachtwoord op. Je inloggegevens en je Pro-abonnement staan er niet in.',
   },
   newDevice: {
     title: 'Ga verder waar je was',
@@ -39,6 +39,7 @@ export const backup = {
   restore: 'Back-up terugzetten',
   validating: 'Back-up controleren…',
   restored: 'De back-up is teruggezet',
+  restoreCancelled: 'Terugzetten gestopt. Er is niets veranderd.',
   summary: {
     title: 'Deze back-up terugzetten?',
     createdAt: 'Gemaakt op',
@@ -55,13 +56,13 @@ export const backup = {
     duplicateMessage:
       'Op dit apparaat staat al een andere factuur met nummer {{numbers}}. Beide blijven bewaard; overleg met je boekhouder welke je crediteert.',
     confirm: 'Terugzetten',
-    restoring: 'Bezig met terugzetten…',
+    restoring: 'Back-up terugzetten…',
   },
   nothingChanged: 'Er is niets veranderd.',
   restoreFailed: {
     foreign: {
       title: 'Dit is geen back-up van Notuur',
-      message: 'Kies een bestand waarvan de naam eindigt op ‘.notuur’.',
+      message: 'Kies een onbewerkt bestand waarvan de naam eindigt op ‘.notuur’.',
     },
     newerVersion: {
       title: 'Deze back-up komt uit een nieuwere versie',
@@ -77,7 +78,8 @@ export const backup = {
     },
     damaged: {
       title: 'Deze back-up is beschadigd',
-      message: 'De inhoud klopt niet meer. Probeer een andere kopie of een eerdere back-up.',
+      message:
+        'De inhoud is veranderd, bijvoorbeeld door opslaan in een ander programma. Probeer het originele bestand of een eerdere back-up.',
     },
     unreadable: {
       title: 'Het bestand kon niet worden geopend',

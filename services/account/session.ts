@@ -1,7 +1,7 @@
 import { ApiError, getErrorStatus } from '@/api/errors';
 import type { Connection } from '@/api/request';
 import { getSetting, setSetting } from '@/db/settings';
-import { runTransaction } from '@/db/transaction';
+import { assertDatabaseNotBusy, runTransaction } from '@/db/transaction';
 import { saveSetting } from '@/services/save-setting';
 import type { Session } from '@/types/account';
 import type { Database } from '@/types/database';
@@ -20,11 +20,15 @@ export function getActiveSession(database: Database): Session | null {
   return session?.isExpired ? null : session;
 }
 
-/** Call it after every `await`, before records are read for a request or written from one. */
+/**
+ * Call it after every `await`, before records are read for a request or written from one. It also
+ * throws while a backup is being restored, so that no uncommitted record is pushed.
+ */
 export function assertSessionActive({
   database,
   session,
 }: Pick<SessionContext, 'database' | 'session'>): void {
+  assertDatabaseNotBusy(database);
   if (getActiveSession(database)?.id !== session.id) {
     throw new SessionEndedError(`Session ${session.id} has ended.`);
   }

@@ -5,14 +5,16 @@ import { enqueueChanges } from '@/db/pending-changes';
 import { getRecord, getUpdatedAtById, storeRecords } from '@/db/records';
 import { listEntryIdsOfOtherConcepts, listInvoicedEntryIds } from '@/db/restore';
 import { setSetting } from '@/db/settings';
-import { runTransaction } from '@/db/transaction';
+import { runStepwiseTransaction } from '@/db/transaction';
 import { decodeBackupItems, readBackupHeader } from '@/domain/backup/decode';
+import { reportProgress } from '@/services/report-progress';
 import { saveRecords, updateRecord } from '@/services/save-records';
 import type { Database } from '@/types/database';
 import type { WriteContext } from '@/types/dependencies';
 import type { PickedFile } from '@/types/platform';
 import { TIMER_ID } from '@/types/records';
 import type { RecordsByType, RecordType } from '@/types/sync-record';
+import type { TaskOptions } from '@/types/task';
 
 type AnyRecord = RecordsByType[RecordType];
 
@@ -22,6 +24,10 @@ interface Batch {
 }
 
 const BATCH_BYTES = 256 * 1024;
+
+function listIds(records: AnyRecord[]): string[] {
+  return records.map((record) => record.id);
+}
 
 function isTombstone(record: AnyRecord): boolean {
   return 'deleted' in record && record.deleted;
@@ -42,23 +48,27 @@ function listProtectedIds(database: Database, type: RecordType, ids: string[]): 
 }
 
 /**
- * A restore removes nothing. So a tombstone is stored only where the device has no record, and keeps
- * its `updatedAt`: as a new edit, it would delete the account's later version of the record.
+ * A record gets a new `updatedAt` only to beat a later version on this device. Otherwise it keeps
+ * its own, or it would overwrite every edit in the account that this device has not pulled yet.
  */
-function restoreTombstones(database: Database, { type, records }: Batch): void {
-  const getIds = (list: AnyRecord[]): string[] => list.map((record) => record.id);
-  const knownIds = getUpdatedAtById(database, type, getIds(records));
-  const unknownRecords = records.filter((record) => !knownIds.has(record.id));
-  storeRecords(database, type, unknownRecords);
-  enqueueChanges(database, type, getIds(unknownRecords));
-}
-
 function restoreBatch(context: WriteContext, { type, records }: Batch): void {
-  const ids = records.map((record) => record.id);
-  const protectedIds = new Set(listProtectedIds(context.database, type, ids));
-  const edits = records.filter((record) => !isTombstone(record) && !protectedIds.has(record.id));
-  saveRecords(context, type, edits);
-  restoreTombstones(context.database, { type, records: records.filter(isTombstone) });
+  const { database } = context;
+  const protectedIds = new Set(listProtectedIds(database, type, listIds(records)));
+  const localTimestamps = getUpdatedAtById(database, type, listIds(records));
+  const olderRecords: AnyRecord[] = [];
+  const currentRecords: AnyRecord[] = [];
+
+  for (const record of records) {
+    const localTimestamp = localTimestamps.get(record.id);
+    // A restore removes nothing, so a tombstone is stored only where the device has no record.
+    if (protectedIds.has(record.id) || (localTimestamp && isTombstone(record))) continue;
+    if (localTimestamp && record.updatedAt < localTimestamp) olderRecords.push(record);
+    else currentRecords.push(record);
+  }
+
+  saveRecords(context, type, olderRecords);
+  storeRecords(database, type, currentRecords);
+  enqueueChanges(database, type, listIds(currentRecords));
 }
 
 /** An entry belongs to one concept at most, and a concept that only the device has keeps its own. */
@@ -72,36 +82,46 @@ function releaseReservedEntries(context: WriteContext, restoredConceptIds: strin
   }
 }
 
-/**
- * Adds the file's records as local edits, all or nothing. It reads and validates the file again, so
- * that no more than one batch is in memory.
- */
-export function restoreBackup(context: WriteContext, file: PickedFile): void {
+/** Restores one batch per step, and yields the fraction of `file` that it has read. */
+function* restoreItems(context: WriteContext, file: PickedFile): Generator<number, void> {
   const { database } = context;
-  readBackupHeader(file);
+  const conceptIds: string[] = [];
+  let batch: Batch = { type: 'profile', records: [] };
+  let batchOffset = 0;
 
-  runTransaction(database, () => {
-    const conceptIds: string[] = [];
-    let batch: Batch = { type: 'profile', records: [] };
-    let batchOffset = 0;
-
-    for (const { item, endOffset } of decodeBackupItems(file)) {
-      if (item.type === 'counter') {
-        raiseCounter(database, item.record);
-      } else if (item.type === 'logo') {
-        storeLogo(database, item.record);
-      } else {
-        if (item.type !== batch.type || endOffset - batchOffset > BATCH_BYTES) {
-          restoreBatch(context, batch);
-          batch = { type: item.type, records: [] };
-          batchOffset = endOffset;
-        }
-        batch.records.push(item.record);
-        if (item.type === 'concept' && !item.record.deleted) conceptIds.push(item.record.id);
+  for (const { item, endOffset } of decodeBackupItems(file)) {
+    if (item.type === 'counter') {
+      raiseCounter(database, item.record);
+    } else if (item.type === 'logo') {
+      storeLogo(database, item.record);
+      yield endOffset / file.byteCount;
+    } else {
+      if (item.type !== batch.type || endOffset - batchOffset > BATCH_BYTES) {
+        restoreBatch(context, batch);
+        batch = { type: item.type, records: [] };
+        batchOffset = endOffset;
+        yield endOffset / file.byteCount;
       }
+      batch.records.push(item.record);
+      if (item.type === 'concept' && !item.record.deleted) conceptIds.push(item.record.id);
     }
-    restoreBatch(context, batch);
-    releaseReservedEntries(context, conceptIds);
-    setSetting(database, 'hasSeenOnboarding', true);
-  });
+  }
+  restoreBatch(context, batch);
+  releaseReservedEntries(context, conceptIds);
+  setSetting(database, 'hasSeenOnboarding', true);
+}
+
+/**
+ * Adds the file's records and queues them for sync. A failure or a cancellation changes
+ * nothing. It reads and validates the file again, so that no more than one batch is in memory.
+ */
+export async function restoreBackup(
+  context: WriteContext,
+  file: PickedFile,
+  options: TaskOptions = {},
+): Promise<void> {
+  readBackupHeader(file);
+  await runStepwiseTransaction(context.database, restoreItems(context, file), (fraction) =>
+    reportProgress(options, fraction),
+  );
 }

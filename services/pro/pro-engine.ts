@@ -1,4 +1,5 @@
 import { announceCommit, subscribeToCommits } from '@/db/commits';
+import { deferWhileBusy } from '@/db/transaction';
 import { refreshAccount } from '@/services/account/refresh-account';
 import { getActiveSession } from '@/services/account/session';
 import type { BillingStatus, PurchaseOutcome, StoreState } from '@/types/billing';
@@ -49,10 +50,12 @@ export class ProEngine {
 
   /** Call it on foreground: timers stand still in the background, so Pro may have ended. */
   recheck(): void {
-    // Open queries compare the end of Pro with the clock only when they rerun.
-    announceCommit(this.context.database);
-    this.scheduleExpiry();
-    void this.refresh();
+    deferWhileBusy(this.context.database, () => {
+      // Open queries compare the end of Pro with the clock only when they rerun.
+      announceCommit(this.context.database);
+      this.scheduleExpiry();
+      void this.refresh();
+    });
   }
 
   /** Asks the store, and submits a changed proof. A failure changes nothing and never rejects. */
@@ -101,7 +104,8 @@ export class ProEngine {
   private applyStatus(status: BillingStatus, requestNumber: number): void {
     if (requestNumber < this.appliedRequestNumber) return;
     this.appliedRequestNumber = requestNumber;
-    saveStoreProUntil(this.context.database, status.proUntil, this.context.clock.getNow());
+    const { database, clock } = this.context;
+    deferWhileBusy(database, () => saveStoreProUntil(database, status.proUntil, clock.getNow()));
     this.onStateChange({ status });
   }
 

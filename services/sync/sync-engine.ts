@@ -1,6 +1,7 @@
 import { ApiError, getErrorCode } from '@/api/errors';
 import { subscribeToCommits } from '@/db/commits';
 import { getSetting } from '@/db/settings';
+import { DatabaseBusyError, deferWhileBusy } from '@/db/transaction';
 import { getBoundSession } from '@/services/account/account-binding';
 import { refreshAccount } from '@/services/account/refresh-account';
 import type { Dependencies, ServerContext } from '@/types/dependencies';
@@ -118,6 +119,11 @@ export class SyncEngine {
     this.timer = setTimeout(() => void this.syncNow(), delayMs);
   }
 
+  /** A restore interrupted the run. That is no failure, so the phase stays `syncing`. */
+  private deferRun(): void {
+    deferWhileBusy(this.context.database, () => void this.syncNow());
+  }
+
   private restart(): void {
     this.abortController.abort();
     this.abortController = new AbortController();
@@ -167,6 +173,7 @@ export class SyncEngine {
       // Whatever aborted the run, a 401 included, has set the phase.
       if (signal.aborted) return;
       if (getErrorCode(error) === 'pro_required') await this.handleProRequired(signal);
+      else if (error instanceof DatabaseBusyError) this.deferRun();
       else this.handleFailure(error);
     }
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, testRouter } from 'expo-router/testing-library';
+import { act, fireEvent, screen, testRouter } from 'expo-router/testing-library';
 
 import { createBackupText, createTextFile } from '@/__tests__/support/backup';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
@@ -65,6 +65,39 @@ test('restores after confirmation', async () => {
 
   expect(screen.getByText('De back-up is teruggezet')).toBeOnTheScreen();
   expect(listClients(database)).toMatchObject([{ name: 'Studio Noorderlicht' }]);
+});
+
+test('shows progress while it restores', async () => {
+  await renderBackupScreen();
+  await pressButton('Back-up terugzetten');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Terugzetten' }));
+
+  expect(screen.getByRole('progressbar', { name: 'Back-up terugzetten…' })).toBeOnTheScreen();
+  await advanceTimers(100);
+});
+
+test('cancelling a restore changes nothing and says so', async () => {
+  const { database } = await renderBackupScreen();
+  await pressButton('Back-up terugzetten');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Terugzetten' }));
+  await pressButton('Annuleren');
+
+  expect(screen.getByText('Terugzetten gestopt. Er is niets veranderd.')).toBeOnTheScreen();
+  expect(listClients(database)).toEqual([]);
+});
+
+test('a quick action waits until the restore has ended', async () => {
+  const { quickActions } = await renderBackupScreen();
+  await pressButton('Back-up terugzetten');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Terugzetten' }));
+  act(() => quickActions.triggerAction('newEntry'));
+
+  expect(screen).toHavePathname('/backup');
+  await advanceTimers(100);
+  expect(screen).toHavePathname('/entry/new');
 });
 
 test('restoring on a new device leads to Uren', async () => {

@@ -52,6 +52,21 @@ test('refuses an oversized file without reading it', async () => {
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
+test.each<[string, (text: string) => string]>([
+  ['CRLF', (text) => text.replaceAll('\n', '\r\n')],
+  ['a byte order mark', (text) => `\uFEFF${text}`],
+  ['no final newline', (text) => text.trimEnd()],
+  ['trailing blank lines', (text) => `${text}\n\n`],
+])('a file saved with %s restores the same records', async (_name, convertText) => {
+  const source = await createDevice();
+  addEntry(source, null, { description: 'Één\r\nregel € 😀' });
+  const device = await createTestDependencies();
+
+  await restoreBackup(device, createTextFile(convertText(await createBackupText(source))));
+
+  expect(listItems(device)).toEqual(listItems(source));
+});
+
 const replaceValid = (from: string, to: string) => (text: string) =>
   repairChecksum(text.replace(from, to));
 
@@ -87,7 +102,7 @@ describe.each<[string, string, (text: string) => string]>([
     const device = await createTestDependencies();
     const file = await createCorruptFile();
 
-    expect(() => restoreBackup(device, file)).toThrow();
+    await expect(restoreBackup(device, file)).rejects.toThrow();
     expect(listItems(device)).toEqual([]);
   });
 });

@@ -45,7 +45,7 @@ test('backup, wipe and restore return every record, the timer included', async (
   const file = await createBackupFile(device);
 
   deleteAllData(device);
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(new Set(expectedContents.map((item) => item.type)).size).toBe(9);
   expect(listContents()).toEqual(expectedContents);
@@ -60,7 +60,7 @@ test('derives the same entry statuses', async () => {
   const file = await createBackupFile(device);
 
   deleteAllData(device);
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(listStatuses()).toEqual(expectedStatuses);
 });
@@ -72,7 +72,7 @@ test('overwrites a changed record as a local edit', async () => {
   database.delete(pendingChanges).run();
   device.clock.setNow(LATER);
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getRecord(database, 'client', client.id)).toEqual({ ...client, updatedAt: LATER });
   expect(database.select().from(pendingChanges).all()).toContainEqual(
@@ -86,7 +86,7 @@ test('brings back a record that was deleted after the backup', async () => {
   const file = await createBackupFile(device);
   updateRecord(device, 'entry', entry.id, { deleted: true });
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getRecord(database, 'entry', entry.id)?.deleted).toBe(false);
 });
@@ -97,7 +97,7 @@ test("the backup's tombstone does not delete the device's record", async () => {
   const file = await createBackupFile(device);
   updateRecord(device, 'entry', entry.id, { deleted: false });
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getRecord(database, 'entry', entry.id)?.deleted).toBe(false);
 });
@@ -107,7 +107,7 @@ test("a restored tombstone keeps its updatedAt, so it cannot delete the account'
   const tombstone = addEntry(device, client, { deleted: true });
   const newDevice = await createTestDependencies({ now: LATER });
 
-  restoreBackup(newDevice, await createBackupFile(device));
+  await restoreBackup(newDevice, await createBackupFile(device));
 
   expect(getRecord(newDevice.database, 'entry', tombstone.id)).toEqual(tombstone);
 });
@@ -119,7 +119,7 @@ test('leaves a sent invoice on the device as it is', async () => {
   setPaidOn(device, id, '2026-03-20');
   const expectedInvoice = getRecord(database, 'invoice', id);
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getRecord(database, 'invoice', id)).toEqual(expectedInvoice);
 });
@@ -130,7 +130,7 @@ test('an old backup does not free an issued number', async () => {
   const file = await createBackupFile(device);
   addInvoice(device, client);
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getLastSequence(database, 2026)).toBe(2);
 });
@@ -142,7 +142,7 @@ test('leaves an entry that the device has invoiced as it was billed', async () =
   updateRecord(device, 'entry', id, { quantityHundredths: 600 });
   addInvoice(device, client);
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getRecord(database, 'entry', id)?.quantityHundredths).toBe(600);
   expect(getEntryStatus(database, id)).toBe('invoiced');
@@ -155,7 +155,7 @@ test('does not bring back a concept that was sent', async () => {
   const { content } = prepareInvoice(database, concept, device.clock.getNow())!;
   issueInvoice(device, content, { id: device.createId(), sourceConceptId: concept.id });
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getConcept(database, concept.id)).toBeUndefined();
 });
@@ -168,7 +168,7 @@ test('leaves an entry in the newer concept that holds it on the device', async (
   updateRecord(device, 'concept', oldConcept.id, { deleted: true });
   const newConcept = addConcept(device, client);
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getConcept(database, oldConcept.id)?.entries).toEqual([]);
   expect(getConcept(database, newConcept.id)?.entries).toHaveLength(1);
@@ -180,7 +180,7 @@ test('keeps both invoices when two have one number', async () => {
   addInvoice(source.device, source.client);
   addInvoice(target.device, target.client);
 
-  restoreBackup(target.device, await createBackupFile(source.device));
+  await restoreBackup(target.device, await createBackupFile(source.device));
 
   expect(countRecords(target.database, 'invoice')).toBe(2);
 });
@@ -191,7 +191,7 @@ test('does not stop a running timer', async () => {
   const file = await createBackupFile(device);
   saveRecords(device, 'timer', [RUNNING_TIMER]);
 
-  restoreBackup(device, file);
+  await restoreBackup(device, file);
 
   expect(getRecord(database, 'timer', TIMER_ID)).toMatchObject(RUNNING_TIMER);
 });
