@@ -21,3 +21,7 @@ export function listClients(database: Database): Client[] {
     .all()
     .sort((left, right) => nameCollator.compare(left.name, right.name));
 }
+
+export function listDeletedClients(database: Database): Client[] {
+  return database.select().from(clients).where(eq(clients.deleted, true)).all();
+}

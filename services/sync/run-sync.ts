@@ -11,6 +11,7 @@ import type { Database } from '@/types/database';
 import type { ServerContext } from '@/types/dependencies';
 
 import { runConflictChecks } from './conflict-checks';
+import { archiveDeletedClientsInUse } from './deleted-clients';
 import { downloadMissingLogos, uploadLogos } from './logos';
 import { pullPages } from './pull';
 import { pushQueue } from './push';
@@ -44,6 +45,7 @@ async function exchangeRecords(run: SyncRun): Promise<void> {
   await downloadMissingLogos(run);
   writeInSession(run, () => {
     retryCreditNotes(run);
+    archiveDeletedClientsInUse(run);
     setSetting(database, 'lastSyncAt', clock.getNow().toISOString());
   });
 }
