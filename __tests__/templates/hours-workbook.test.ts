@@ -33,7 +33,7 @@ it('writes every field of a billable entry', () => {
       'Klant of categorie': 'Zorggroep De Linde',
       Sjabloon: 'Nachtdienst',
       Begin: '22:00',
-      Einde: '06:00',
+      Eind: '06:00',
       'Pauze (min)': 30,
       Aantal: 7.5,
       Eenheid: 'uur',

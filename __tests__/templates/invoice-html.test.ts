@@ -42,7 +42,7 @@ describe('an invoice', () => {
 
   it('shows the reference and the note', () => {
     expect(renderText({ reference: 'PO-4471', note: 'Bedankt' })).toMatch(
-      /Kenmerk PO-4471.*Opmerking Bedankt/,
+      /Referentie PO-4471.*Opmerking Bedankt/,
     );
   });
 

@@ -12,7 +12,7 @@ interface MissingFieldsNoticeProps {
 export function MissingFieldsNotice({ problem, onPress }: MissingFieldsNoticeProps): ReactNode {
   const { t } = useTranslation();
   const party = problem.type === 'missingProfileFields' ? 'profile' : 'client';
-  const fieldNames = problem.fields.map((field) => t(`invoiceEditor.missingFields.names.${field}`));
+  const fieldNames = problem.fields.map((field) => t(`profile.missing.names.${field}`));
 
   return (
     <Notice

@@ -9,7 +9,7 @@ export const account = {
     label: 'E-mailadres',
     hint: 'Gebruik op al je apparaten hetzelfde adres.',
     submit: 'Stuur code',
-    proTitle: 'Sync hoort bij Pro',
+    proTitle: 'Synchroniseren hoort bij Pro',
     proMessage: 'Een account is gratis. Heb je Pro al op een ander apparaat? Log dan gewoon in.',
   },
   code: {
@@ -44,7 +44,7 @@ export const account = {
   },
   sync: {
     locked: {
-      title: 'Sync staat uit',
+      title: 'Synchronisatie staat uit',
       message: 'Met Pro blijven je apparaten gelijk. Tot die tijd staat alles op dit apparaat.',
     },
     unlinked: {
@@ -60,11 +60,11 @@ export const account = {
       title: 'Server niet bereikbaar',
       message: 'Alles staat op dit apparaat. Notuur probeert het vanzelf opnieuw.',
     },
-    waiting: { title: 'Nog niet alles is bij', message: 'Je wijzigingen staan klaar.' },
+    waiting: { title: 'Nog niet alles is bijgewerkt', message: 'Je wijzigingen staan klaar.' },
     synced: { title: 'Alles is bijgewerkt', message: 'Wijzigingen gaan vanzelf mee.' },
     push: '{{done}} van {{total}} verstuurd',
     pull: '{{done}} van {{total}} opgehaald',
-    lastSync: 'Laatste sync',
+    lastSync: 'Laatste synchronisatie',
     today: 'Vandaag om {{time}}',
     never: 'Nog niet',
     pending: 'Wachtende wijzigingen',
@@ -77,7 +77,8 @@ export const account = {
   signOut: {
     action: 'Uitloggen',
     title: 'Uitloggen?',
-    message: 'Je gegevens blijven op dit apparaat staan. Sync stopt tot je weer inlogt.',
+    message:
+      'Je gegevens blijven op dit apparaat staan. De synchronisatie stopt tot je weer inlogt.',
     pendingMessage:
       'Je gegevens blijven op dit apparaat staan. Je laatste wijzigingen zijn nog niet gesynchroniseerd: ze gaan mee als je weer inlogt.',
     done: 'Je bent uitgelogd',
@@ -108,7 +109,7 @@ export const account = {
     account: 'Van je account',
     device: 'Van dit apparaat',
     fields: {
-      tradeName: 'Naam',
+      tradeName: 'Handelsnaam',
       address: 'Adres',
       email: 'E-mail',
       kvk: 'KvK',

@@ -33,11 +33,11 @@ export const clients = {
     email: 'E-mail',
     kvk: 'KvK-nummer',
     vatId: 'Btw-id',
-    vatIdEuHint: 'Met een btw-id verleg je de btw. Zonder reken je Nederlandse btw.',
+    vatIdEuHint: 'Met een btw-id verleg je de btw. Anders reken je Nederlandse btw.',
     paymentTerm: 'Betaaltermijn',
     days: 'dagen',
     reference: 'Vaste referentie',
-    referenceHint: 'Bijvoorbeeld een PO-nummer. Staat alvast op elke nieuwe factuur.',
+    referenceHint: 'Bijvoorbeeld een inkoopnummer (PO). Staat alvast op elke nieuwe factuur.',
     lineGrouping: 'Regels op de factuur',
     lineGroupings: {
       perEntry: {
@@ -60,7 +60,7 @@ export const clients = {
   archive: {
     action: 'Klant archiveren',
     hint: 'Een klant met uren of facturen kun je niet verwijderen, wel archiveren.',
-    done: 'Klant gearchiveerd.',
+    done: 'Klant gearchiveerd',
     noticeTitle: 'Gearchiveerd',
     noticeMessage: 'Je kunt deze klant niet kiezen voor nieuwe uren of facturen.',
     restore: 'Terugzetten',
@@ -73,7 +73,7 @@ export const clients = {
     action: 'Klant verwijderen',
     title: 'Klant verwijderen?',
     message: 'Je verwijdert {{name}} en de sjablonen van deze klant.',
-    done: 'Klant verwijderd.',
+    done: 'Klant verwijderd',
   },
   templates: {
     title: 'Sjablonen',
@@ -103,9 +103,10 @@ export const clients = {
   },
   repricing: {
     title: 'Open uren ook aanpassen?',
-    message_one: '{{name}} wordt {{summary}}. Er is 1 urenregel die nog niet is gefactureerd.',
+    message_one:
+      'Het tarief van ‘{{name}}’ wordt {{summary}}. Er is 1 urenregel die nog niet is gefactureerd.',
     message_other:
-      '{{name}} wordt {{summary}}. Er zijn {{count}} urenregels die nog niet zijn gefactureerd.',
+      'Het tarief van ‘{{name}}’ wordt {{summary}}. Er zijn {{count}} urenregels die nog niet zijn gefactureerd.',
     confirm: 'Ook open uren aanpassen',
     keep: 'Alleen nieuwe uren',
   },

@@ -63,7 +63,7 @@ export const entries = {
     unknownTemplate: 'Onbekend sjabloon',
     inConcept: 'Deze uren staan in een concept. Wat je hier wijzigt, verandert daar mee.',
     leavesConcept: 'Als je opslaat, gaan deze uren uit het concept waar ze nu in staan.',
-    openConcept: 'Bekijk het concept',
+    openConcept: 'Concept openen',
     deletedMeanwhile: 'Deze uren zijn intussen verwijderd. Sla op om ze terug te zetten.',
     overlapTitle: 'Overlapt met andere uren',
     overlapMessage: '{{name}} op {{date}}, {{times}}. Je kunt gewoon opslaan.',
@@ -80,7 +80,7 @@ export const entries = {
     title: 'Gefactureerde uren',
     noticeTitle: 'Op factuur {{number}}',
     noticeMessage: 'Deze uren liggen vast. Klopt er iets niet? Maak dan een creditnota.',
-    openInvoice: 'Bekijk de factuur',
+    openInvoice: 'Factuur openen',
   },
   clockChange: {
     title: 'De klok wordt verzet',
@@ -141,7 +141,7 @@ export const entries = {
     missed: 'Dat is {{remaining}} te weinig.',
     empty: 'Je hebt in {{year}} nog geen uren geschreven.',
     perMonth: 'Per maand',
-    breakdown: 'Waar je uren zitten',
+    breakdown: 'Verdeling van je uren',
     billable: 'Voor klanten',
     explanation:
       'Voor de zelfstandigenaftrek moet je onder meer 1.225 uur per kalenderjaar aan je bedrijf besteden. Administratie, reistijd en acquisitie tellen mee. Kilometers, dagen en stuks telt Notuur niet mee.',

@@ -23,16 +23,16 @@ export const handover = {
     title: 'Niets in deze periode',
     message: 'Er zijn geen verstuurde facturen of uren. Kies een ander jaar of kwartaal.',
   },
-  create: 'Zip-bestand delen',
-  creating: 'Zip-bestand maken…',
+  create: 'Zipbestand delen',
+  creating: 'Zipbestand maken…',
   failed: {
-    title: 'Het zip-bestand is niet gedeeld',
+    title: 'Het zipbestand is niet gedeeld',
     message: 'Controleer of je apparaat genoeg vrije ruimte heeft en probeer het opnieuw.',
   },
   omissions: {
     title_one: 'Eén bestand ontbreekt',
     title_other: '{{count}} bestanden ontbreken',
-    message: 'De rest zit in het zip-bestand, met deze lijst erbij voor je boekhouder.',
+    message: 'De rest zit in het zipbestand, met deze lijst erbij voor je boekhouder.',
     share: 'Toch delen',
     fileName: 'Ontbrekende bestanden.txt',
     fileIntroduction:

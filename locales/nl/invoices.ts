@@ -1,7 +1,7 @@
 export const invoices = {
   status: {
     concept: 'Concept',
-    sent: 'Verzonden',
+    sent: 'Verstuurd',
     overdue_one: '1 dag te laat',
     overdue_other: '{{count}} dagen te laat',
     paid: 'Betaald',
@@ -32,7 +32,7 @@ export const invoices = {
     emptyYearMessage: 'Kies een ander jaar, of bekijk ze allemaal.',
     showAll: 'Toon alle facturen',
     placeholderTitle: 'Kies een factuur',
-    placeholderMessage: 'Hier zie je de regels, en deel je de factuur of markeer je hem betaald.',
+    placeholderMessage: 'Hier kun je hem bekijken, delen en als betaald markeren.',
   },
   detail: {
     notFoundTitle: 'Factuur niet gevonden',
@@ -54,7 +54,7 @@ export const invoices = {
     renumbered:
       'Dit nummer vervangt {{number}}, dat ook op een ander apparaat was gebruikt. Zorg dat je klant deze versie heeft.',
     missingLogo:
-      'Het logo van deze factuur staat nog niet op dit apparaat. Bekijken en delen kan zodra de sync klaar is.',
+      'Het logo van deze factuur staat nog niet op dit apparaat. Bekijken en delen kan na de synchronisatie.',
     creditNoteLink: 'Heft deze factuur op',
     creditedInvoiceLink: 'De gecrediteerde factuur',
   },
@@ -65,7 +65,7 @@ export const invoices = {
     creditedMessage:
       'Deze factuur is al gecrediteerd. Factureer opnieuw om een verbeterde versie te sturen.',
     rebilledMessage:
-      'Deze factuur is al gecrediteerd en de uren zijn vrijgegeven. Zet je verbetering op een nieuwe factuur.',
+      'Deze factuur is al gecrediteerd. Zet je verbetering in het concept of op een nieuwe factuur.',
     createCreditNote: 'Creditnota maken',
   },
   payment: {
@@ -80,7 +80,7 @@ export const invoices = {
   share: {
     failedTitle: 'Delen is niet gelukt',
     failedMessage:
-      'Er is niets verloren. Controleer of je apparaat genoeg vrije ruimte heeft en probeer het opnieuw.',
+      'Er is niets verloren gegaan. Controleer of je apparaat genoeg vrije ruimte heeft en probeer het opnieuw.',
     missingLogoTitle: 'Het logo ontbreekt nog',
     later: 'Later',
   },
@@ -104,7 +104,7 @@ export const invoices = {
     action: 'Opnieuw factureren',
     confirmTitle: 'Opnieuw factureren?',
     confirmMessage:
-      'De uren gaan voorgoed los van deze factuur, zodat je ze bij Uren kunt verbeteren. Je krijgt een concept met dezelfde regels, het kenmerk en de opmerking.',
+      'Je krijgt een concept met dezelfde regels, waarin je de uren kunt verbeteren. Ze horen daarna niet meer bij deze factuur. Dat kun je niet ongedaan maken.',
     confirm: 'Maak concept',
   },
   reminder: {
@@ -138,7 +138,7 @@ export const invoices = {
     missingMessage_one: 'Een e-factuur (UBL) heeft ook {{fields}} nodig.',
     missingMessage_other: 'Een e-factuur (UBL) heeft ook deze gegevens nodig: {{fields}}.',
     fillAdvice: 'Vul dat in en deel de e-factuur daarna opnieuw. De PDF verandert niet.',
-    frozenAdvice: 'Dat kan op een verstuurde factuur niet meer bij. Deel de PDF.',
+    frozenAdvice: 'Dat kun je niet meer aan een verstuurde factuur toevoegen. Deel de PDF.',
     fill: 'Invullen',
   },
 } as const;

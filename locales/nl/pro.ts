@@ -40,7 +40,8 @@ export const pro = {
   },
   lapsed: {
     title: 'Je Pro is verlopen',
-    message: 'Al je gegevens staan er nog. Sync is gestopt en nieuwe facturen krijgen geen logo.',
+    message:
+      'Al je gegevens staan er nog. De synchronisatie is gestopt en nieuwe facturen krijgen geen logo.',
   },
   unreachable: {
     title: 'Geen verbinding met {{store}}',
@@ -66,7 +67,7 @@ export const pro = {
   transfer: {
     title: 'Pro verplaatsen naar dit account?',
     message:
-      'Dit abonnement hoort bij een ander Notuur-account. Na het verplaatsen stopt daar de sync. De gegevens van dat account blijven bestaan.',
+      'Dit abonnement hoort bij een ander Notuur-account. Na het verplaatsen stopt daar de synchronisatie. De gegevens van dat account blijven bestaan.',
     confirm: 'Verplaatsen',
   },
   signIn: 'Elders al betaald? Log in',
@@ -108,7 +109,8 @@ export const pro = {
       title: 'Voor nieuwe facturen',
       message: 'Facturen die je al hebt verstuurd, veranderen niet.',
     },
-    downloading: 'Je logo is op een ander apparaat gekozen en komt mee met de volgende sync.',
+    downloading:
+      'Je logo is op een ander apparaat gekozen en komt mee met de volgende synchronisatie.',
     choose: 'Kies een logo',
     replace: 'Kies een ander logo',
     remove: 'Logo verwijderen',

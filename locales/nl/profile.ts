@@ -1,6 +1,6 @@
 export const profile = {
   title: 'Bedrijfsgegevens',
-  saved: 'Je bedrijfsgegevens zijn opgeslagen.',
+  saved: 'Bedrijfsgegevens opgeslagen',
   sections: { business: 'Je bedrijf', registration: 'KvK en btw', payment: 'Betaling' },
   fields: {
     tradeName: 'Handelsnaam',
@@ -11,9 +11,9 @@ export const profile = {
     vatIdExemptHint: 'Niet nodig als je bent vrijgesteld van btw.',
     iban: 'IBAN',
     ibanHint: 'Hierop betalen je klanten.',
-    defaultRate: 'Standaard uurtarief',
+    defaultRate: 'Standaarduurtarief',
     defaultRateHint: 'Hiermee begint elke nieuwe klant. Je kunt het per klant aanpassen.',
-    vatStatus: 'Btw-situatie',
+    vatStatus: 'Btw-status',
   },
   vatStatuses: {
     standard: { title: 'Ik reken btw', description: 'Je zet 21% of 9% btw op je facturen.' },
@@ -46,13 +46,13 @@ export const profile = {
     toZero: {
       title: 'Btw op 0% zetten?',
       message:
-        'Dit staat nog op 9% of 21%: {{records}}. Op nieuwe facturen komt hoe dan ook geen btw. Verzonden facturen blijven zoals ze zijn.',
+        'Dit staat nog op 9% of 21%: {{records}}. Op nieuwe facturen komt hoe dan ook geen btw. Verstuurde facturen blijven zoals ze zijn.',
       confirm: 'Zet op 0%',
     },
     toStandard: {
       title: 'Btw op 21% zetten?',
       message:
-        'Dit staat nog op 0%: {{records}}. Bedrijven in het buitenland en vrijgestelde klanten houden 0%. Verzonden facturen blijven zoals ze zijn.',
+        'Dit staat nog op 0%: {{records}}. Bedrijven in het buitenland en vrijgestelde klanten houden 0%. Verstuurde facturen blijven zoals ze zijn.',
       confirm: 'Zet op 21%',
     },
     keep: 'Laat zo staan',
@@ -81,7 +81,7 @@ export const profile = {
     existingUserTitle: 'Haal je gegevens terug',
     restore: {
       title: 'Back-up terugzetten',
-      description: 'Kies het bestand van je vorige toestel.',
+      description: 'Kies het bestand van je vorige apparaat.',
     },
     signIn: { title: 'Inloggen', description: 'Als je met Pro synchroniseert.' },
     progress: 'Stap {{step}} van {{stepCount}}',

@@ -7,10 +7,10 @@ export const settings = {
   profile: { title: 'Bedrijfsgegevens', missing: 'Vul in voor je eerste factuur' },
   vatOverview: { title: 'Btw-overzicht', subtitle: 'Per kwartaal, als PDF of Excel' },
   hoursCriterion: { title: 'Urencriterium', subtitle: 'Op weg naar 1.225 uur' },
-  handover: { title: 'Voor je boekhouder', subtitle: 'Alles in één zip-bestand' },
+  handover: { title: 'Voor je boekhouder', subtitle: 'Alles in één zipbestand' },
   backup: {
     title: 'Back-up',
-    last: 'Laatst gemaakt op {{date}}',
+    last: 'Laatste back-up: {{date}}',
     none: 'Nog geen back-up gemaakt',
   },
   logo: { title: 'Logo', subtitle: 'Je logo op elke factuur' },
@@ -19,7 +19,7 @@ export const settings = {
     subtitle: 'Telefoon en tablet gelijk',
     expired: 'Log opnieuw in',
   },
-  pro: { title: 'Notuur Pro', subtitle: 'Logo en sync', active: 'Actief' },
+  pro: { title: 'Notuur Pro', subtitle: 'Logo en synchronisatie', active: 'Actief' },
   theme: { title: 'Thema', system: 'Systeem', light: 'Licht', dark: 'Donker' },
   version: 'Notuur, versie {{version}}',
   privacy: {
@@ -38,7 +38,7 @@ export const settings = {
     account: {
       title: 'Met een account',
       message:
-        'De server van Notuur bewaart je e-mailadres en de status van je abonnement. Met sync staat daar ook een kopie van je administratie en je logo’s. De verbinding is versleuteld.',
+        'De server van Notuur bewaart je e-mailadres en de status van je abonnement. Als je synchroniseert, staat daar ook een kopie van je administratie en je logo’s. De verbinding is versleuteld.',
     },
     payment: {
       title: 'Betalen voor Pro',

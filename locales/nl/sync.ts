@@ -38,11 +38,11 @@ export const sync = {
       'Op een ander apparaat is dit nummer ook verstuurd. Elk nummer mag maar één keer voorkomen, dus dit document krijgt een nieuw nummer. Verder blijft alles gelijk.',
     oldNumber: 'in plaats van {{number}}',
     newNumber: 'Nieuw nummer',
-    hint: 'Op de nieuwe pdf staat dat die nummer {{number}} vervangt. Stuur hem daarna naar {{client}}.',
+    hint: 'Op de nieuwe PDF staat dat die nummer {{number}} vervangt. Stuur hem daarna naar {{client}}.',
     creditNoteHint: 'De creditnota verwijst daarna ook naar het nieuwe nummer.',
     confirm: 'Nummer wijzigen en delen',
     doneTitle: 'Nummer gewijzigd',
-    doneMessage: 'Zorg dat {{client}} de nieuwe pdf krijgt. Die vervangt {{previousNumber}}.',
+    doneMessage: 'Zorg dat {{client}} de nieuwe PDF krijgt. Die vervangt {{previousNumber}}.',
     shareInvoice: 'Factuur {{number}} delen',
     shareCreditNote: 'Creditnota {{number}} delen',
   },
@@ -57,7 +57,7 @@ export const sync = {
   },
   billedTwice: {
     title: 'Uren staan op twee facturen',
-    summary: 'Factuur {{first}} en {{second}} overlappen.',
+    summary: 'Facturen {{first}} en {{second}} overlappen.',
     message:
       'Op twee apparaten zijn dezelfde uren gefactureerd. Beide facturen zijn bewaard. Crediteer er één, zodat {{client}} niet dubbel betaalt.',
     entries: 'Op beide facturen',
@@ -91,9 +91,9 @@ export const sync = {
   },
   recordRejected: {
     title: 'Niet gesynchroniseerd',
-    summary: 'Je account heeft een wijziging niet aangenomen.',
+    summary: 'De server heeft een wijziging geweigerd.',
     message:
-      'Je account heeft deze wijziging niet aangenomen. Ze staat nog op dit apparaat, maar niet op je andere apparaten. De rest synchroniseert gewoon.',
+      'De server heeft deze wijziging geweigerd. Ze staat nog op dit apparaat, maar niet op je andere apparaten. De rest synchroniseert gewoon.',
     hint: 'Kijk de gegevens na en sla ze opnieuw op. Lukt het dan nog niet? Werk de app bij en probeer het opnieuw.',
     lockedHint: 'Werk de app bij en probeer het opnieuw. Maak tot die tijd een back-up.',
     retrying: 'We proberen het opnieuw',
@@ -111,7 +111,7 @@ export const sync = {
     title: 'Logo niet gesynchroniseerd',
     summary: 'Je andere apparaten hebben dit logo niet.',
     message:
-      'Je account heeft een logo niet aangenomen. Facturen met dat logo kun je alleen vanaf dit apparaat delen. Kies een andere afbeelding voor nieuwe facturen.',
+      'De server heeft een logo geweigerd. Facturen met dat logo kun je alleen vanaf dit apparaat delen. Kies een andere afbeelding voor nieuwe facturen.',
     choose: 'Ander logo kiezen',
   },
 } as const;

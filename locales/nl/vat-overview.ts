@@ -36,7 +36,7 @@ export const vatOverview = {
     progress: '{{revenue}} van {{limit}}',
     remaining: 'Nog {{amount}} tot de grens van {{year}}.',
     exceeded:
-      '{{amount}} boven de grens. Vanaf de factuur die de grens passeert, reken je btw. Meld je af bij de Belastingdienst en pas je btw-status aan.',
+      '{{amount}} boven de grens. Vanaf de factuur die de grens passeert, reken je btw. Meld dat bij de Belastingdienst en pas je btw-status aan bij Bedrijfsgegevens.',
     basis: 'Vrijgesteld werk en werk dat in het buitenland is belast, tellen niet mee.',
   },
   export: {

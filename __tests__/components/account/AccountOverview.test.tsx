@@ -34,7 +34,7 @@ test('"Nu synchroniseren" updates the last sync time', async () => {
 
   await pressButton('Nu synchroniseren');
 
-  expect(screen.getByLabelText('Laatste sync, Vandaag om 14:05')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Laatste synchronisatie, Vandaag om 14:05')).toBeOnTheScreen();
 });
 
 test('counts the changes that wait while offline', async () => {

@@ -37,7 +37,7 @@ async function startReplacing() {
 test('the profile choice shows only the fields that differ', async () => {
   await renderProfileChoice();
 
-  expect(screen.getByLabelText('Naam, Sanne van Dalen')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Handelsnaam, Sanne van Dalen')).toBeOnTheScreen();
   expect(screen.queryByText('IBAN')).toBeNull();
 });
 

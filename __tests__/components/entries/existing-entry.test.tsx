@@ -123,7 +123,7 @@ test('becomes read-only when it is invoiced, and links to the invoice', async ()
 
   const invoice = await commitChange(() => addInvoice(dependencies, client));
   expect(screen.queryByRole('button', { name: 'Opslaan' })).toBeNull();
-  await pressButton('Bekijk de factuur');
+  await pressButton('Factuur openen');
 
   expect(screen).toHavePathname(`/invoice/${invoice.id}`);
 });

@@ -23,7 +23,7 @@ test('shares the ZIP of the chosen quarter', async () => {
   const { shareSheet } = await renderHandover();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Q1' }));
-  await pressButton('Zip-bestand delen');
+  await pressButton('Zipbestand delen');
 
   expect(shareSheet.sharedFiles).toMatchObject([{ name: 'Administratie 2026 Q1.zip' }]);
 });
@@ -42,13 +42,13 @@ test('offers no ZIP for an empty period', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Q4' }));
 
   expect(screen.getByText('Niets in deze periode')).toBeOnTheScreen();
-  expect(screen.queryByText('Zip-bestand delen')).toBeNull();
+  expect(screen.queryByText('Zipbestand delen')).toBeNull();
 });
 
 test('names a missing e-invoice before sharing', async () => {
   const { shareSheet } = await renderHandover({ kvk: '' });
 
-  await pressButton('Zip-bestand delen');
+  await pressButton('Zipbestand delen');
   expect(screen.getByText(/ontbreekt het KvK-nummer van de klant/)).toBeOnTheScreen();
   expect(shareSheet.sharedFiles).toEqual([]);
 
@@ -59,7 +59,7 @@ test('names a missing e-invoice before sharing', async () => {
 test('cancelling shares nothing and leaves no file', async () => {
   const { shareSheet, files } = await renderHandover();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Zip-bestand delen' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Zipbestand delen' }));
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   await pressButton('Annuleren');
 
@@ -71,7 +71,7 @@ test('says so when printing fails', async () => {
   const { printer } = await renderHandover();
   jest.spyOn(printer, 'printToPdf').mockRejectedValueOnce(new Error('disk full'));
 
-  await pressButton('Zip-bestand delen');
+  await pressButton('Zipbestand delen');
 
-  expect(screen.getByText('Het zip-bestand is niet gedeeld')).toBeOnTheScreen();
+  expect(screen.getByText('Het zipbestand is niet gedeeld')).toBeOnTheScreen();
 });

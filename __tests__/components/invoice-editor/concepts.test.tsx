@@ -36,7 +36,7 @@ test('saving a concept reserves its entries but no number', async () => {
   const { dependencies, entry } = await createBusinessWithEntry();
   await renderApp({ dependencies, url: '/invoice/new' });
 
-  await pressButton('Bewaar als concept');
+  await pressButton('Opslaan als concept');
 
   expect(getEntryStatus(dependencies.database, entry.id)).toBe('concept');
   expect(getLastSequence(dependencies.database, 2026)).toBe(0);
@@ -48,7 +48,7 @@ test('leaving with changes offers to save a concept', async () => {
   await addManualLine({ title: 'Boek', price: '20' });
 
   await pressButton('Sluiten');
-  await pressButton('Bewaar als concept');
+  await pressButton('Opslaan als concept');
 
   expect(screen).toHavePathname('/');
   expect(listConcepts(dependencies.database)).toMatchObject([{ manualLines: [{ title: 'Boek' }] }]);
@@ -60,7 +60,7 @@ test('a failed save keeps the editor and its changes', async () => {
   await addManualLine({ title: 'Boek', price: '20' });
   dependencies.database.run('pragma query_only = on');
 
-  await pressButton('Bewaar als concept');
+  await pressButton('Opslaan als concept');
 
   expect(screen.getByText(/^Opslaan is niet gelukt/)).toBeOnTheScreen();
   expect(screen.getByText('Boek')).toBeOnTheScreen();
@@ -126,7 +126,7 @@ test('a new invoice leads to the concept that holds the client’s entries', asy
   const concept = addConcept(dependencies, client);
   await renderApp({ dependencies, url: '/invoice/new' });
 
-  await pressButton('Open het concept');
+  await pressButton('Concept openen');
 
   expect(screen).toHavePathname(`/concept/${concept.id}`);
 });

@@ -100,7 +100,7 @@ test('the reference and the note reach the document', async () => {
 
   await pressButton(/^Referentie/);
   fireEvent.changeText(screen.getByLabelText('Referentie'), ' PO-77 ');
-  fireEvent.changeText(screen.getByLabelText('Notitie'), 'Bedankt voor de opdracht');
+  fireEvent.changeText(screen.getByLabelText('Opmerking'), 'Bedankt voor de opdracht');
   await pressButton('Klaar');
   await pressButton('Voorbeeld');
 

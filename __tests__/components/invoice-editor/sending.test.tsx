@@ -113,7 +113,7 @@ test('a missing client field leads to that field', async () => {
   const { dependencies, client } = await renderEditor();
   act(() => updateRecord(dependencies, 'client', client.id, { city: '' }));
 
-  await pressButton('Vul de klant aan');
+  await pressButton('Vul de klantgegevens aan');
 
   expect(screen).toHavePathnameWithParams(`/client/${client.id}?focus=city`);
 });

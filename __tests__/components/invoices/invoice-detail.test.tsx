@@ -72,7 +72,7 @@ test('undoes a payment from the toast', async () => {
 
   await pressButton('Ongedaan maken');
 
-  expect(screen.getByText('Verzonden')).toBeOnTheScreen();
+  expect(screen.getByText('Verstuurd')).toBeOnTheScreen();
 });
 
 test('marks a paid invoice as unpaid later', async () => {
@@ -82,7 +82,7 @@ test('marks a paid invoice as unpaid later', async () => {
 
   await pressButton('Markeer onbetaald');
 
-  expect(screen.getByText('Verzonden')).toBeOnTheScreen();
+  expect(screen.getByText('Verstuurd')).toBeOnTheScreen();
 });
 
 test('refuses a payment date in the future', async () => {

@@ -9,13 +9,15 @@ import {
   renderApp,
   TABLET_WIDTH,
 } from '@/__tests__/support/render-app';
+import { addSession } from '@/dev/sample-data/account';
 import { isProActive } from '@/services/pro/pro-status';
 
-async function openScreen({ windowWidth = PHONE_WIDTH, isPro = false } = {}) {
+async function openScreen({ windowWidth = PHONE_WIDTH, isPro = false, isSignedIn = false } = {}) {
   const dependencies = await createTestDependencies();
   addProfile(dependencies);
   addInvoice(dependencies, addClient(dependencies));
   if (isPro) dependencies.billing.setState('active');
+  if (isSignedIn) await addSession(dependencies);
   await renderApp({ dependencies, url: '/more', windowWidth });
   await pressButton('Alle gegevens verwijderen');
   return dependencies;
@@ -62,6 +64,21 @@ test('offers a backup first', async () => {
   await pressButton('Back-up maken');
 
   expect(shareSheet.sharedFiles).toMatchObject([{ name: 'Notuur back-up 10-03-2026.notuur' }]);
+});
+
+test('says nothing of an account when signed out', async () => {
+  await openScreen();
+
+  expect(screen.queryByText('Je account blijft bestaan')).toBeNull();
+});
+
+test('leads a signed-in user to deleting the account', async () => {
+  await openScreen({ isSignedIn: true });
+  expect(screen.getByText('Je account blijft bestaan')).toBeOnTheScreen();
+
+  await pressButton('Ook je account verwijderen');
+
+  expect(screen).toHavePathname('/account');
 });
 
 test('deletes the token while the records still exist', async () => {

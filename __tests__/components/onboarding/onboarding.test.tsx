@@ -32,7 +32,7 @@ test('saves the profile from the three steps and leads to Uren', async () => {
   await fillFields({ 'KvK-nummer': '1234 5678' });
   await pressRadio(/KOR/);
   await pressButton('Volgende');
-  await fillFields({ IBAN: 'nl91 abna 0417 1643 00', 'Standaard uurtarief': '80,-' });
+  await fillFields({ IBAN: 'nl91 abna 0417 1643 00', Standaarduurtarief: '80,-' });
   await pressButton('Begin met uren schrijven');
 
   expect(screen).toHavePathname('/');

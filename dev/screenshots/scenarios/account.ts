@@ -92,6 +92,18 @@ export const scenarios: Scenario[] = [
   },
   {
     ...BASE,
+    name: 'account-delete-data',
+    async run(context) {
+      await stubServer(context.page);
+      await bindRecords(context, { accountId: 'account', email: EMAIL });
+      await signIn(context);
+      await context.page.getByText('Ingelogd als').waitFor();
+      await context.navigate('/delete-data');
+      await context.capture();
+    },
+  },
+  {
+    ...BASE,
     name: 'account-sync',
     isMainScreen: true,
     async run(context) {

@@ -57,8 +57,8 @@ export const scenarios: Scenario[] = [
       await tap(/^Reden voor 0%, /);
       await capture('zero-rate');
       await tap(/^Btw verlegd, /);
-      await tap(/^Notitie, /);
-      await fill('Notitie', 'Bedankt voor de fijne samenwerking.');
+      await tap(/^Opmerking, /);
+      await fill('Opmerking', 'Bedankt voor de fijne samenwerking.');
       await capture('texts');
       await tap('Klaar');
       await tap('Sluiten');

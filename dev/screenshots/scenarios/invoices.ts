@@ -61,7 +61,7 @@ export const scenarios: Scenario[] = [
     ...SAMPLE,
     name: 'invoices-payment',
     async run({ tap, capture }) {
-      await tap(/Studio Noorderlicht.*Verzonden/);
+      await tap(/Studio Noorderlicht.*Verstuurd/);
       await capture('sent');
       await tap('Markeer betaald');
       await capture('date');
@@ -149,7 +149,7 @@ export const scenarios: Scenario[] = [
       );
       await executeSql("update clients set kvk = ''");
       await capture('list');
-      await tap(/^Coöperatieve Vereniging.*Verzonden/);
+      await tap(/^Coöperatieve Vereniging.*Verstuurd/);
       await capture('detail');
       await tap('Deel als e-factuur (UBL)');
       await capture('ubl-missing');

@@ -59,12 +59,12 @@ export const scenarios: Scenario[] = [
       await executeSql(
         "update invoices set client_snapshot = json_set(client_snapshot, '$.kvk', '') where sequence < 3",
       );
-      await tap('Zip-bestand delen');
+      await tap('Zipbestand delen');
       await page.getByText('Toch delen').waitFor();
       await capture('omissions');
       await tap('Sluiten');
       await page.evaluate(() => window.notuurDev.hangNextCall('printer.printToPdf'));
-      await tap('Zip-bestand delen');
+      await tap('Zipbestand delen');
       await capture('busy');
     },
   },
