@@ -57,3 +57,13 @@ export function listConceptsWithTakenNumber(database: Database): Concept[] {
     .where(and(eq(concepts.deleted, false), isNotNull(concepts.sequence), isNumberTaken))
     .all();
 }
+
+/** Reads only an index, because a first sync asks this for every invoice. */
+export function listCreditNoteIds(database: Database, invoiceId: string): string[] {
+  return database
+    .select({ id: invoices.id })
+    .from(invoices)
+    .where(eq(invoices.creditOfId, invoiceId))
+    .all()
+    .map((row) => row.id);
+}

@@ -1,6 +1,5 @@
-import { listCreditNotes } from '@/db/invoices';
 import { getSetting, setSetting } from '@/db/settings';
-import { listBillingInvoiceIds } from '@/db/sync-queries';
+import { listBillingInvoiceIds, listCreditNoteIds } from '@/db/sync-queries';
 import { assertSessionActive, writeInSession } from '@/services/account/session';
 import type { Database } from '@/types/database';
 import type { TypedRecord } from '@/types/sync-record';
@@ -22,14 +21,16 @@ export function scheduleConflictChecks(database: Database, typedRecords: TypedRe
     ...listBillingInvoiceIds(database, entryIds),
   ];
   if (invoiceIds.length === 0) return;
-  const uncheckedIds = new Set([...getSetting(database, 'uncheckedInvoiceIds'), ...invoiceIds]);
-  setSetting(database, 'uncheckedInvoiceIds', [...uncheckedIds]);
+  const storedIds = getSetting(database, 'uncheckedInvoiceIds');
+  const uncheckedIds = [...new Set([...storedIds, ...invoiceIds])];
+  if (uncheckedIds.length > storedIds.length)
+    setSetting(database, 'uncheckedInvoiceIds', uncheckedIds);
 }
 
 /** An invoice that was credited twice stays listed: its correction is a concept that can be deleted. */
 function needsWatching(database: Database, invoiceId: string, dismissedIds: string[]): boolean {
   return (
-    listCreditNotes(database, invoiceId).length > 1 ||
+    listCreditNoteIds(database, invoiceId).length > 1 ||
     findInvoiceConflicts(database, invoiceId).some((notice) => !dismissedIds.includes(notice.id))
   );
 }

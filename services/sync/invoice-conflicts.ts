@@ -1,7 +1,7 @@
 import { getConcept, getReplacingInvoiceId } from '@/db/concepts';
-import { getInvoice, listCreditNotes } from '@/db/invoices';
+import { getInvoice } from '@/db/invoices';
 import { getRecords } from '@/db/records';
-import { listOverlappingInvoiceIds } from '@/db/sync-queries';
+import { listCreditNoteIds, listOverlappingInvoiceIds } from '@/db/sync-queries';
 import { getCorrectionConceptId } from '@/domain/sync/correction-concept';
 import { findEntryChanges, listBilledVersions } from '@/domain/sync/entry-changes';
 import type { Database } from '@/types/database';
@@ -33,7 +33,7 @@ function findDoubleCredits(database: Database, invoice: Invoice, ids: string[]):
 
 function findDoubleBilling(database: Database, invoice: Invoice): SyncNotice[] {
   const otherIds = listOverlappingInvoiceIds(database, invoice.id).filter(
-    (id) => listCreditNotes(database, id).length === 0,
+    (id) => listCreditNoteIds(database, id).length === 0,
   );
   if (otherIds.length === 0) return [];
 
@@ -70,7 +70,7 @@ export function findInvoiceConflicts(database: Database, invoiceId: string): Syn
   const invoice = getInvoice(database, invoiceId);
   if (!invoice) return [];
 
-  const creditNoteIds = listCreditNotes(database, invoiceId).map((creditNote) => creditNote.id);
+  const creditNoteIds = listCreditNoteIds(database, invoiceId);
   if (creditNoteIds.length > 1) return findDoubleCredits(database, invoice, creditNoteIds);
   // A credited invoice no longer bills its entries.
   if (creditNoteIds.length === 1 || invoice.areEntriesUnlinked) return [];
