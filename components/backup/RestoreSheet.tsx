@@ -41,7 +41,7 @@ export function RestoreSheet({
   return (
     <Sheet
       isOpen
-      title={t('backup.summary.title')}
+      title={t(progress === null ? 'backup.summary.title' : 'backup.restore')}
       onClose={onClose}
       footer={
         progress === null ? (

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_INVOICE_LINE_COUNT } from '@/domain/limits';
 import { type Concept, type Invoice, ZERO_RATE_REASONS } from '@/types/invoice';
 
 import * as field from './record-fields';
@@ -10,7 +11,7 @@ const reverseChargeRate = z.literal([9, 21]);
 const manualLineSchema = z.object({
   id: field.id,
   date: field.date,
-  title: field.text,
+  title: field.unlimitedText,
   quantityHundredths: z.int(),
   unit: field.unit,
   priceCents: field.signedPriceCents,
@@ -26,8 +27,10 @@ export const conceptSchema = field.deletableRecord.extend({
   note: field.text,
   zeroRateReason: zeroRateReason.nullable(),
   reverseChargeRate,
-  entries: z.array(z.object({ entryId: field.id, vatRate: field.vatRate.nullable() })),
-  manualLines: z.array(manualLineSchema),
+  entries: z
+    .array(z.object({ entryId: field.id, vatRate: field.vatRate.nullable() }))
+    .max(MAX_INVOICE_LINE_COUNT),
+  manualLines: z.array(manualLineSchema).max(MAX_INVOICE_LINE_COUNT),
 }) satisfies z.ZodType<Concept>;
 
 const billedEntrySchema = z.object({
@@ -43,15 +46,15 @@ const billedEntrySchema = z.object({
 const invoiceLineSchema = z.object({
   date: field.date,
   endDate: field.date,
-  title: field.text,
-  description: field.text,
+  title: field.unlimitedText,
+  description: field.unlimitedText,
   // Negative on a credit note, and above the limit of one entry on a grouped line.
   quantityHundredths: z.int(),
   unit: field.unit,
   priceCents: field.signedPriceCents,
   vatRate: field.vatRate,
   lineExclCents: z.int(),
-  entries: z.array(billedEntrySchema),
+  entries: z.array(billedEntrySchema).max(MAX_INVOICE_LINE_COUNT),
 });
 
 export const invoiceSchema = field.syncedRecord.extend({
@@ -72,7 +75,7 @@ export const invoiceSchema = field.syncedRecord.extend({
   zeroRateReason: zeroRateReason.nullable(),
   reverseChargeRate: reverseChargeRate.nullable(),
   lineGrouping: field.lineGrouping,
-  lines: z.array(invoiceLineSchema),
+  lines: z.array(invoiceLineSchema).max(MAX_INVOICE_LINE_COUNT),
   logoHash: field.logoHash.nullable(),
   vatGroups: z.array(z.object({ vatRate: field.vatRate, baseCents: z.int(), vatCents: z.int() })),
   totalExclCents: z.int(),
@@ -85,5 +88,5 @@ export const invoiceSchema = field.syncedRecord.extend({
   sourceConceptId: field.id.nullable(),
   sentAt: field.timestamp,
   renumberedAt: field.timestamp.nullable(),
-  html: field.text,
+  html: field.unlimitedText,
 }) satisfies z.ZodType<Invoice>;

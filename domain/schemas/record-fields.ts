@@ -1,13 +1,19 @@
 /** The values in stored records. Unlike a form field, none of them changes its input. */
 import { z } from 'zod';
 
-import { MAX_PRICE_CENTS, MAX_QUANTITY_HUNDREDTHS, MAX_SEQUENCE } from '@/domain/limits';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_PRICE_CENTS,
+  MAX_QUANTITY_HUNDREDTHS,
+  MAX_SEQUENCE,
+} from '@/domain/limits';
 import { isStorableText } from '@/domain/text';
 import { CLOCK_TIME_PATTERN } from '@/domain/time-range';
 import { LINE_GROUPINGS, UNITS, VAT_RATES, VAT_STATUSES } from '@/types/records';
 
-export const id = z.guid();
-export const text = z.string().refine(isStorableText);
+export const id = z.guid().lowercase();
+export const unlimitedText = z.string().refine(isStorableText);
+export const text = unlimitedText.max(MAX_DESCRIPTION_LENGTH);
 export const date = z.iso.date();
 /** Timestamps are compared as text, so they need one precision. */
 export const timestamp = z.iso.datetime({ precision: 3 });

@@ -1,6 +1,6 @@
 /**
  * The stored records, for validating a backup. These schemas must accept whatever a device can
- * hold, so they check types and ranges but not the forms' rules, which may change.
+ * hold, so they check the server's types and limits but not the forms' rules, which may change.
  */
 import { z } from 'zod';
 

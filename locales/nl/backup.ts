@@ -56,7 +56,7 @@ export const backup = {
     duplicateMessage:
       'Op dit apparaat staat al een andere factuur met nummer {{numbers}}. Beide blijven bewaard; overleg met je boekhouder welke je crediteert.',
     confirm: 'Terugzetten',
-    restoring: 'Back-up terugzetten…',
+    restoring: 'Bezig met terugzetten…',
   },
   nothingChanged: 'Er is niets veranderd.',
   restoreFailed: {

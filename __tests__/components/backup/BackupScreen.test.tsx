@@ -73,7 +73,7 @@ test('shows progress while it restores', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Terugzetten' }));
 
-  expect(screen.getByRole('progressbar', { name: 'Back-up terugzetten…' })).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Bezig met terugzetten…' })).toBeOnTheScreen();
   await advanceTimers(100);
 });
 

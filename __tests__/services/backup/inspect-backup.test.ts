@@ -82,6 +82,12 @@ describe.each<[string, string, (text: string) => string]>([
   ['a line that is not JSON', 'damaged', (text) => text.replace('{"type":"entry"', '<')],
   ['content after the trailer', 'damaged', (text) => text + text],
   ['an unknown VAT rate', 'damaged', replaceValid('"vatRate":21', '"vatRate":19')],
+  ['text that the server would reject', 'damaged', replaceValid('Analyse', 'x'.repeat(2001))],
+  [
+    'an upper-case id',
+    'damaged',
+    (text) => repairChecksum(text.replace(/"clientId":"./, '"clientId":"A')),
+  ],
   ['a wrong invoice total', 'damaged', replaceValid('"totalCents":77440', '"totalCents":77441')],
   ['a wrong invoice number', 'damaged', replaceValid('"number":"2026-0001"', '"number":"7"')],
   ['a logo with a wrong hash', 'damaged', replaceValid(LOGO.hash, '0'.repeat(64))],

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { JSHandle, Page } from 'playwright-core';
 
 import type { Scenario } from '@/dev/screenshots/scenario';
 
@@ -16,6 +16,30 @@ function pickWrittenBackup(page: Page, fraction: number): Promise<void> {
       },
     });
   }, fraction);
+}
+
+/** Makes a restore stop at its first pause past 10%, until `resume` is called. */
+function suspendRestore(page: Page): Promise<JSHandle<{ resume(): void }>> {
+  return page.evaluateHandle(() => {
+    const originalSetTimeout = window.setTimeout.bind(window);
+    const callbacks: (() => void)[] = [];
+    Object.assign(window, {
+      setTimeout(callback: () => void, delayMs?: number) {
+        if (delayMs !== 0) return originalSetTimeout(callback, delayMs);
+        // The delay lets React render the progress first.
+        return originalSetTimeout(() => {
+          if (/\d\d%/.test(document.body.innerText)) callbacks.push(callback);
+          else callback();
+        }, 100);
+      },
+    });
+    return {
+      resume() {
+        Object.assign(window, { setTimeout: originalSetTimeout });
+        callbacks.forEach((callback) => callback());
+      },
+    };
+  });
 }
 
 export const scenarios: Scenario[] = [
@@ -44,7 +68,11 @@ export const scenarios: Scenario[] = [
       await tap('Back-up terugzetten');
       await page.getByText('Gemaakt op', { exact: true }).waitFor();
       await capture('summary');
+      const suspension = await suspendRestore(page);
       await tap('Terugzetten');
+      await page.getByText(/^\d\d%$/).waitFor();
+      await capture('restoring');
+      await suspension.evaluate(({ resume }) => resume());
       await page.getByText('De back-up is teruggezet').waitFor();
       await capture('restored');
     },
