@@ -3,6 +3,7 @@ import { getInvoice, listCreditNotes } from '@/db/invoices';
 import { enqueueChanges, getPendingChanges, listRefusedChanges } from '@/db/pending-changes';
 import { runTransaction } from '@/db/transaction';
 import { getEditTimestamp } from '@/domain/edit-timestamp';
+import { MAX_SEQUENCE } from '@/domain/limits';
 import { formatInvoiceNumber } from '@/domain/numbering';
 import { saveRecords, updateRecord } from '@/services/save-records';
 import { renderInvoiceHtml } from '@/templates/invoice-html';
@@ -51,6 +52,9 @@ export function renumberInvoice(context: WriteContext, invoiceId: string): boole
 
   runTransaction(database, () => {
     const next = getNextNumber(database, invoice.year);
+    if (next.sequence > MAX_SEQUENCE) {
+      throw new Error(`sequence ${next.sequence} exceeds ${MAX_SEQUENCE}.`);
+    }
     saveNumberFields(context, invoice, { ...next, previousNumber: invoice.number });
     updateCreditNotes(context, invoiceId, next.number);
   });

@@ -8,9 +8,11 @@ import {
   setPushResults,
 } from '@/__tests__/support/sync-fixtures';
 import { getConcept } from '@/db/concepts';
+import { getLastSequence, raiseCounter } from '@/db/counters';
 import { getInvoice } from '@/db/invoices';
 import { hasPushableChanges } from '@/db/pending-changes';
 import { getSetting } from '@/db/settings';
+import { MAX_SEQUENCE } from '@/domain/limits';
 import { createCreditNote } from '@/services/invoices/credit-invoice';
 import { prepareInvoice } from '@/services/invoices/prepare-invoice';
 import { updateRecord } from '@/services/save-records';
@@ -145,6 +147,17 @@ describe('renumbering', () => {
     const { html } = getInvoice(device.database, id)!;
     expect(html).toContain('2026-0002');
     expect(html).toMatch(/vervangt[^]*2026-0001/i);
+  });
+
+  test('refuses a sequence above the limit, which would invalidate every push', async () => {
+    const { device, server, client } = await createSyncedDevice();
+    const { id } = addInvoice(device, client);
+    setPushResults(server, { [id]: NUMBER_CONFLICT });
+    await runSync(device);
+    raiseCounter(device.database, { year: 2026, lastSequence: MAX_SEQUENCE });
+
+    expect(() => renumberInvoice(device, id)).toThrow('exceeds');
+    expect(getLastSequence(device.database, 2026)).toBe(MAX_SEQUENCE);
   });
 
   test('leaves a number that the server accepted', async () => {
