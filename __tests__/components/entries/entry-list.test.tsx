@@ -5,8 +5,8 @@ import { addClient, addConcept, addEntry, addInvoice } from '@/__tests__/support
 import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { renderApp, TABLET_WIDTH } from '@/__tests__/support/render-app';
 import { pressButton } from '@/__tests__/support/render-routes';
-import * as entryRow from '@/components/entries/EntryRow';
 import * as entryListScreen from '@/components/entries/EntryListScreen';
+import * as listRow from '@/components/ui/ListRow';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -84,7 +84,7 @@ test('leads to the concept that holds every unbilled entry', async () => {
 });
 
 test('typing in the detail pane does not render the list again', async () => {
-  const renderRow = jest.spyOn(entryRow, 'EntryRow');
+  const renderRow = jest.spyOn(listRow, 'ListRow');
   const renderList = jest.spyOn(entryListScreen, 'EntryListScreen');
   const { dependencies, client } = await createBusiness();
   addEntry(dependencies, client);
