@@ -18,6 +18,7 @@ import { EntryList } from './EntryList';
 import { InvoiceTextRows } from './InvoiceTextRows';
 import { ManualLines } from './ManualLines';
 import { ReservingConceptNotice } from './ReservingConceptNotice';
+import { UnexpectedVatNotice } from './UnexpectedVatNotice';
 import { ZeroRateRows } from './ZeroRateRows';
 
 interface DraftFormProps extends DraftEditor {
@@ -72,6 +73,7 @@ export function DraftForm(props: DraftFormProps): ReactNode {
       )}
       <DraftHeading review={review} editDraft={editDraft} onSelectClient={props.selectClient} />
       <DraftNotices review={review} editDraft={editDraft} />
+      <UnexpectedVatNotice review={review} editDraft={editDraft} />
       {isLongList && otherSections}
     </>
   );

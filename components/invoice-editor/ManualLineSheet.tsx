@@ -34,7 +34,7 @@ const LINE_KINDS = ['charge', 'discount'] as const;
 export function ManualLineSheet(props: ManualLineSheetProps): ReactNode {
   const { line, canChargeVat, onSave, onRemove, onClose } = props;
   const { t } = useTranslation();
-  const { control, kind, setKind, lineCents, isDirty, submitLine } = useManualLineForm(
+  const { control, kind, changeKind, lineCents, isDirty, submitLine } = useManualLineForm(
     line,
     (fields) => {
       onSave(fields);
@@ -75,7 +75,7 @@ export function ManualLineSheet(props: ManualLineSheetProps): ReactNode {
         accessibilityLabel={t('invoiceEditor.line.kind')}
         options={LINE_KINDS.map((value) => ({ value, label: t(`invoiceEditor.line.${value}`) }))}
         value={kind}
-        onChange={setKind}
+        onChange={changeKind}
       />
       <FormTextField control={control} name="title" label={t('invoiceEditor.line.title')} />
       <Columns>

@@ -73,3 +73,11 @@ export function putManualLine(draft: InvoiceDraft, line: ManualLine): InvoiceDra
 export function removeManualLine(draft: InvoiceDraft, lineId: string): InvoiceDraft {
   return { ...draft, manualLines: draft.manualLines.filter(({ id }) => id !== lineId) };
 }
+
+export function removeVat(draft: InvoiceDraft): InvoiceDraft {
+  return {
+    ...draft,
+    entries: draft.entries.map((entry) => ({ ...entry, vatRate: 0 })),
+    manualLines: draft.manualLines.map((line) => ({ ...line, vatRate: 0 })),
+  };
+}

@@ -5,7 +5,6 @@ import { formatEuro } from '@/domain/money';
 import { SMALL_BUSINESS_LIMIT_CENTS } from '@/domain/small-business-limit';
 import { useWriteProfile } from '@/hooks/profile/use-write-profile';
 import { useDialog } from '@/hooks/use-dialog';
-import { useToast } from '@/hooks/use-toast';
 import { getCrossingRevenueCents } from '@/services/invoice-editor/small-business-crossing';
 
 import type { InvoicePreview } from './use-invoice-preview';
@@ -18,14 +17,12 @@ export function useConfirmSmallBusinessLimit({
   const { t } = useTranslation();
   const { database } = useDependencies();
   const { choose } = useDialog();
-  const { showToast } = useToast();
   const writeProfile = useWriteProfile();
 
   function switchToStandardStatus(): void {
-    setReviewedContent(null);
-    if (writeProfile({ vatStatus: 'standard' }, { shouldRerate: true })) {
-      showToast({ message: t('invoiceEditor.smallBusinessLimit.statusChanged') });
-    }
+    // The preview then reports the new total.
+    setReviewedContent(content);
+    writeProfile({ vatStatus: 'standard' }, { shouldRerate: true });
   }
 
   return async () => {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
 import { calculateLineCents, parseEuro } from '@/domain/money';
@@ -19,7 +20,7 @@ interface ManualLineForm {
   control: Control<ManualLineFormValues, unknown, ManualLineFormOutput>;
   /** A decimal keypad has no minus key, so `discount` supplies the sign. */
   kind: LineKind;
-  setKind: (kind: LineKind) => void;
+  changeKind: (kind: LineKind) => void;
   /** `null` while the quantity or the price is invalid. */
   lineCents: number | null;
   isDirty: boolean;
@@ -30,9 +31,10 @@ export function useManualLineForm(
   line: InitialLine,
   onSubmit: (fields: ManualLineFormOutput) => void,
 ): ManualLineForm {
+  const { t } = useTranslation();
   const initialKind = (line.priceCents ?? 0) < 0 ? 'discount' : 'charge';
   const [kind, setKind] = useState<LineKind>(initialKind);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
     resolver: zodResolver(manualLineFormSchema),
     defaultValues: toManualLineFormValues({
       ...line,
@@ -43,6 +45,14 @@ export function useManualLineForm(
   const quantityHundredths = parseQuantity(quantity, unit);
   const priceCents = parseEuro(price);
 
+  function changeKind(nextKind: LineKind): void {
+    const defaultTitles = { charge: '', discount: t('invoiceEditor.line.discount') };
+    if (getValues('title') === defaultTitles[kind]) {
+      setValue('title', defaultTitles[nextKind], { shouldValidate: formState.isSubmitted });
+    }
+    setKind(nextKind);
+  }
+
   function applySign(cents: number): number {
     return kind === 'discount' && cents > 0 ? -cents : cents;
   }
@@ -50,7 +60,7 @@ export function useManualLineForm(
   return {
     control,
     kind,
-    setKind,
+    changeKind,
     lineCents:
       quantityHundredths === null || priceCents === null
         ? null

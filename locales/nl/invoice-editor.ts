@@ -92,6 +92,8 @@ export const invoiceEditor = {
     gap: 'Je slaat nummers over. Dat mag, als je het kunt uitleggen.',
     beforePrevious: 'De datum ligt vóór die van factuur {{number}} ({{date}}).',
     pastDate: 'Dit concept heeft nog de datum {{date}}.',
+    wasExempt: 'Je hebt deze klant eerder vrijgesteld gefactureerd. Op deze factuur staat wel btw.',
+    removeVat: 'Zet alle regels op 0%',
     useToday: 'Zet op vandaag',
     dropped_one: '1 regel is intussen gefactureerd of verwijderd en staat er niet meer op.',
     dropped_other:
@@ -137,10 +139,11 @@ export const invoiceEditor = {
     edit: 'Pas de factuur aan',
     emptyTitle: 'Er staan geen regels meer op',
     emptyMessage: 'De gekozen uren zijn intussen gefactureerd of verwijderd.',
-    changedTitle: 'De factuur is intussen gewijzigd',
+    changedTitle: 'De factuur is gewijzigd',
     changedAdvice: 'Controleer het voorbeeld en tik dan op Verstuur.',
     changes: {
       number: 'Het nummer is nu {{number}}.',
+      vatStatus: 'Je btw-status is aangepast.',
       lines: 'Er zijn uren aangepast, verwijderd of al gefactureerd.',
       total: 'Het totaal is nu {{total}}.',
       profile: 'Je bedrijfsgegevens zijn aangepast.',
@@ -153,7 +156,6 @@ export const invoiceEditor = {
     message:
       'Met deze factuur komt je omzet in {{year}} op {{revenue}}. Boven {{limit}} vervalt de KOR en reken je btw, ook al op deze factuur. Meld dat bij de Belastingdienst.\n\nKies je voor btw, dan gaan ook je sjablonen, open uren en concepten naar 21%.',
     changeStatus: 'Vanaf nu btw rekenen',
-    statusChanged: 'Je rekent nu btw. Controleer de factuur.',
     sendAnyway: 'Toch versturen',
   },
   document: {

@@ -126,3 +126,34 @@ test('a line for a business abroad without templates starts at 0%', async () => 
 
   expect(getTotalLabel()).toBe('Totaal, € 400,00, zonder btw');
 });
+
+test.each([
+  ['', 'Korting'],
+  ['Vaste klant', 'Vaste klant'],
+])('choosing a discount turns the description "%s" into "%s"', async (title, expected) => {
+  await renderEditor();
+  await pressButton('Regel toevoegen');
+  fireEvent.changeText(screen.getByLabelText('Omschrijving'), title);
+
+  await pressRole('radio', 'Korting');
+
+  expect(screen.getByLabelText('Omschrijving')).toHaveDisplayValue(expected);
+});
+
+test.each([
+  ['remembered as exempt', { isVatExempt: true }],
+  ['abroad', { country: 'BE', vatId: 'BE0123456749' }],
+])('VAT for a client %s is removed with one tap', async (_name, clientFields) => {
+  await renderEditor(clientFields);
+  await addManualLine({ title: 'Boek', price: '20' });
+
+  await pressButton('Zet alle regels op 0%');
+
+  expect(getTotalLabel()).toBe('Totaal, € 660,00, zonder btw');
+});
+
+test('VAT for an ordinary client gets no notice', async () => {
+  await renderEditor();
+
+  expect(screen.queryByText('Zet alle regels op 0%')).toBeNull();
+});

@@ -86,7 +86,7 @@ describe('leaving the KOR in the profile', () => {
   });
 });
 
-test('a change of VAT status is not reported as a change of the client', async () => {
+test('a change of VAT status is reported with the new total, and nothing else', async () => {
   const { dependencies, client } = await createBusiness({ vatStatus: 'smallBusiness' });
   addEntry(dependencies, client);
   await renderApp({ dependencies, url: '/invoice/new' });
@@ -94,6 +94,7 @@ test('a change of VAT status is not reported as a change of the client', async (
 
   await saveStandardStatus();
 
-  expect(screen.getByText(/De reden voor 0% btw is veranderd/)).toBeOnTheScreen();
-  expect(screen.queryByText(/De klantgegevens zijn aangepast/)).toBeNull();
+  expect(
+    screen.getByText(/^Je btw-status is aangepast. Het totaal is nu € 774,40. Controleer/),
+  ).toBeOnTheScreen();
 });

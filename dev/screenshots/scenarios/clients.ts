@@ -15,6 +15,17 @@ const COPY_CLIENTS_SQL = `
   where clients.id = '${STUDIO_ID}'`;
 
 export const scenarios: Scenario[] = [
+  {
+    name: 'clients-without-rate',
+    database: 'sample',
+    url: '/client/new',
+    async run({ fill, tap, capture }) {
+      await fill('Naam', 'Café Het Hoekje');
+      await fill('Uurtarief', '');
+      await tap('Opslaan');
+      await capture();
+    },
+  },
   { name: 'clients-list', database: 'sample', url: '/clients', isMainScreen: true },
   {
     name: 'clients-long-list',

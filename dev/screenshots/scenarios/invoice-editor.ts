@@ -138,6 +138,15 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'invoice-editor-unexpected-vat',
+    database: 'sample',
+    url: '/invoice/new',
+    async run({ executeSql, capture }) {
+      await executeSql('update clients set is_vat_exempt = 1');
+      await capture();
+    },
+  },
+  {
     name: 'invoice-editor-changed',
     database: 'sample',
     url: '/invoice/new',
