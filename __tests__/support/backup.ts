@@ -8,6 +8,8 @@ import type { Logo } from '@/types/records';
 
 import type { TestDependencies } from './dependencies';
 
+type BackupSource = Pick<TestDependencies, 'database' | 'clock' | 'files'>;
+
 const LOGO_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
@@ -21,12 +23,12 @@ export function createTextFile(text: string) {
   return createPickedFile('back-up.notuur', new TextEncoder().encode(text));
 }
 
-export async function createBackupText(dependencies: TestDependencies) {
+export async function createBackupText(dependencies: BackupSource) {
   const file = await createBackup(dependencies);
   return new TextDecoder().decode(await dependencies.files.readBytes(file));
 }
 
-export async function createBackupFile(dependencies: TestDependencies) {
+export async function createBackupFile(dependencies: BackupSource) {
   return createTextFile(await createBackupText(dependencies));
 }
 

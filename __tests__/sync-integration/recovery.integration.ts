@@ -126,3 +126,15 @@ test('a server that is restored twice gets every record back', async () => {
   expect(listAllRecords(tablet, 'entry')).toHaveLength(2);
   expect(getSyncedData(tablet)).toEqual(getSyncedData(phone));
 });
+
+test('an edit from a clock years ahead does not block the next edit', async () => {
+  const { phone, tablet, client } = await createSyncedPair();
+  phone.clock.setNow('2040-01-01T00:00:00Z');
+  updateRecord(phone, 'client', client.id, { name: 'Eerste naam' });
+  await syncInTurn(phone, tablet);
+
+  updateRecord(tablet, 'client', client.id, { name: 'Tweede naam' });
+  await syncInTurn(tablet, phone);
+
+  expect(getClient(phone.database, client.id)?.name).toBe('Tweede naam');
+});
