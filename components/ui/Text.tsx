@@ -63,6 +63,11 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
 };
 
+/** Within a sentence, a line must not end between the euro sign and its amount. */
+function bindEuroSigns(children: ReactNode): ReactNode {
+  return typeof children === 'string' ? children.replace(/( −?€) /g, '$1\u00A0') : children;
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -70,6 +75,7 @@ export function Text({
   maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE,
   className,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   // Android applies `maxFontSizeMultiplier` to the font size but not to a set line height.
@@ -82,6 +88,8 @@ export function Text({
       style={[isTabular && TABULAR_FIGURES, isLineHeightTooLarge && FONT_LINE_HEIGHT, style]}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
-    />
+    >
+      {bindEuroSigns(children)}
+    </NativeText>
   );
 }

@@ -17,3 +17,9 @@ test.each([
 
   expect('lineHeight' in StyleSheet.flatten(screen.getByText('Uren').props.style)).toBe(expected);
 });
+
+test('keeps the euro sign with its amount in a sentence', () => {
+  render(<Text>Het totaal is nu € 80,00.</Text>);
+
+  expect(screen.getByText(/^Het totaal/).props.children).toBe('Het totaal is nu €\u00A080,00.');
+});
