@@ -18,6 +18,6 @@ export function DependenciesProvider({
 
 export function useDependencies(): Dependencies {
   const dependencies = useContext(DependenciesContext);
-  if (!dependencies) throw new Error('useDependencies needs a DependenciesProvider above it.');
+  if (!dependencies) throw new Error('useDependencies requires a DependenciesProvider ancestor.');
   return dependencies;
 }

@@ -1,10 +1,10 @@
 import { createContext, type ReactNode, useContext, useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 
 import { SyncEngine } from '@/services/sync/sync-engine';
-import { useSyncStatusStore } from '@/store/sync-status';
+import { useSyncStatusStore } from '@/store/sync-status-store';
 
 import { useDependencies } from './DependenciesProvider';
+import { subscribeToForeground } from './foreground';
 
 const SyncContext = createContext<SyncEngine | null>(null);
 
@@ -19,22 +19,14 @@ export function SyncProvider({ children }: SyncProviderProps): ReactNode {
     [dependencies],
   );
 
-  useEffect(() => {
-    const stopEngine = engine.start();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') engine.reconnect();
-    });
-    return () => {
-      subscription.remove();
-      stopEngine();
-    };
-  }, [engine]);
+  useEffect(() => engine.start(), [engine]);
+  useEffect(() => subscribeToForeground(() => engine.reconnect()), [engine]);
 
   return <SyncContext value={engine}>{children}</SyncContext>;
 }
 
 export function useSyncEngine(): SyncEngine {
   const engine = useContext(SyncContext);
-  if (!engine) throw new Error('useSyncEngine needs a SyncProvider above it.');
+  if (!engine) throw new Error('useSyncEngine requires a SyncProvider ancestor.');
   return engine;
 }

@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { SyncNoticeListScreen } from '@/components/sync/SyncNoticeListScreen';
-
-export default function SyncNoticesRoute(): ReactNode {
-  return <SyncNoticeListScreen />;
-}
+export { SyncNoticeListScreen as default } from '@/components/sync/SyncNoticeListScreen';

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { QuickActionHandler } from '@/components/entries/QuickActionHandler';
+import { QuickActionHandler } from '@/components/app/QuickActionHandler';
 import { TabBar } from '@/components/ui/TabBar';
 import { useIsOnboarding } from '@/hooks/profile/use-onboarding';
 import { TAB_NAMES } from '@/store/selection-store';

@@ -7,11 +7,11 @@ import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TaskProgress } from '@/components/ui/TaskProgress';
+import { useAccountActions } from '@/hooks/account/use-account-actions';
 import { useAttemptSignOut } from '@/hooks/account/use-attempt-sign-out';
 import { useReplaceRecords } from '@/hooks/account/use-replace-records';
 import { useCreateBackup } from '@/hooks/backup/use-create-backup';
 import { useProStatus } from '@/hooks/pro/use-pro-status';
-import { useAccountActions } from '@/hooks/sync/use-account-actions';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 
 import { StepHeading } from './StepHeading';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { useAccountState } from '@/hooks/account/use-account-state';
 import { useIsOnboarding } from '@/hooks/profile/use-onboarding';
-import { useAccountState } from '@/hooks/sync/use-account-state';
 
 import { AccountChoice } from './AccountChoice';
 import { AccountOverview } from './AccountOverview';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExplanationRow } from '@/components/more/ExplanationRow';
 import { Button } from '@/components/ui/Button';
+import { ExplanationRow } from '@/components/ui/ExplanationRow';
 import { FieldError } from '@/components/ui/FieldError';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';

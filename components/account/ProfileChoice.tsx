@@ -6,8 +6,8 @@ import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { ValueRow } from '@/components/ui/ValueRow';
+import { useAccountActions } from '@/hooks/account/use-account-actions';
 import { useAttemptSignOut } from '@/hooks/account/use-attempt-sign-out';
-import { useAccountActions } from '@/hooks/sync/use-account-actions';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import type { Profile } from '@/types/records';
 

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { formatTimestamp, getClockTime, getToday } from '@/domain/dates';
 import { groupThousands } from '@/domain/decimal';
-import { useSyncCondition } from '@/hooks/account/use-sync-condition';
+import { useSyncCondition } from '@/hooks/sync/use-sync-condition';
 import type { SyncOverview } from '@/hooks/sync/use-sync-status';
 import { useToday } from '@/hooks/use-today';
 

@@ -9,8 +9,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { groupThousands } from '@/domain/decimal';
-import type { SyncCondition } from '@/hooks/account/use-sync-condition';
 import { useRestorePurchase } from '@/hooks/pro/use-restore-purchase';
+import type { SyncCondition } from '@/hooks/sync/use-sync-condition';
 import type { SyncProgress } from '@/types/sync';
 
 const ICONS: Record<SyncCondition, IconName> = {

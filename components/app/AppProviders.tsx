@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ProProvider } from '@/components/pro/ProProvider';
 import { DialogProvider } from '@/components/ui/DialogProvider';
 import { PortalHost } from '@/components/ui/PortalHost';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { ProProvider } from '@/context/ProProvider';
 import { SyncProvider } from '@/context/SyncProvider';
 import { useSetting } from '@/hooks/use-setting';
 

@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FooterTotal } from '@/components/invoices/FooterTotal';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { findProblem, TOTAL_PROBLEM_TYPES } from '@/domain/invoice/problems';
 import type { DraftReview } from '@/hooks/invoice-editor/use-draft';
-
-import { InvoiceTotal } from './InvoiceTotal';
 
 interface DraftFooterProps {
   review: DraftReview;
@@ -26,7 +25,7 @@ export function DraftFooter({ review, onPreview }: DraftFooterProps): ReactNode 
 
   return (
     <>
-      <InvoiceTotal label={t('invoiceEditor.total')} totals={review.content} />
+      <FooterTotal label={t('invoiceEditor.total')} totals={review.content} />
       {isProblemVisible && <FieldError message={t(`invoiceEditor.problems.${problem}`)} />}
       <Button label={t('invoiceEditor.showPreview')} onPress={handlePreview} />
     </>

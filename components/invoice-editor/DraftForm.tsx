@@ -14,10 +14,10 @@ import { ConceptDateNotice } from './ConceptDateNotice';
 import { DraftFooter } from './DraftFooter';
 import { DraftHeading } from './DraftHeading';
 import { DraftNotices } from './DraftNotices';
-import { EntryList } from './EntryList';
 import { InvoiceTextRows } from './InvoiceTextRows';
 import { ManualLines } from './ManualLines';
 import { ReservingConceptNotice } from './ReservingConceptNotice';
+import { SelectableEntryList } from './SelectableEntryList';
 import { UnexpectedVatNotice } from './UnexpectedVatNotice';
 import { ZeroRateRows } from './ZeroRateRows';
 
@@ -92,7 +92,7 @@ export function DraftForm(props: DraftFormProps): ReactNode {
       }
       footer={<DraftFooter review={review} onPreview={openPreview} />}
     >
-      <EntryList
+      <SelectableEntryList
         entries={selectableEntries}
         selectedEntries={review.billableDraft.entries}
         canChargeVat={review.content.profileSnapshot.vatStatus === 'standard'}

@@ -7,7 +7,7 @@ import { formatInvoiceNumber } from '@/domain/numbering';
 import { isMissingFieldsProblem, openMissingField } from '@/hooks/invoice-editor/missing-fields';
 import type { DraftReview, EditDraft } from '@/hooks/invoice-editor/use-draft';
 
-import { MissingFieldsNotice } from './MissingFieldsNotice';
+import { IncompletePartyNotice } from './IncompletePartyNotice';
 
 interface DraftNoticesProps {
   review: DraftReview;
@@ -46,7 +46,7 @@ export function DraftNotices({ review, editDraft }: DraftNoticesProps): ReactNod
         />
       )}
       {problems.filter(isMissingFieldsProblem).map((problem) => (
-        <MissingFieldsNotice
+        <IncompletePartyNotice
           key={problem.type}
           problem={problem}
           onPress={() => openMissingField(problem, client.id)}

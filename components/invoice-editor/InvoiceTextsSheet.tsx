@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { type InvoiceTexts, invoiceTextsFormSchema } from '@/domain/schemas/invoice-texts-form';
-
-import { FormSheet } from './FormSheet';
 
 interface InvoiceTextsSheetProps {
   texts: InvoiceTexts;

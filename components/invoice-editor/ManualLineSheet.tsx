@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { DateRow } from '@/components/ui/DateRow';
 import { FooterResult } from '@/components/ui/FooterResult';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -17,7 +18,6 @@ import type { ManualLineFormOutput } from '@/domain/schemas/manual-line-form';
 import { type InitialLine, useManualLineForm } from '@/hooks/invoice-editor/use-manual-line-form';
 import { UNITS, VAT_RATES } from '@/types/records';
 
-import { FormSheet } from './FormSheet';
 import { buildVatOptions } from './vat-options';
 
 interface ManualLineSheetProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DocumentPreview } from '@/components/invoices/DocumentPreview';
+import { FooterTotal } from '@/components/invoices/FooterTotal';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -12,8 +13,7 @@ import type { InvoicePreview } from '@/hooks/invoice-editor/use-invoice-preview'
 import { useSendInvoice } from '@/hooks/invoice-editor/use-send-invoice';
 
 import { ContentChangesNotice } from './ContentChangesNotice';
-import { InvoiceTotal } from './InvoiceTotal';
-import { MissingFieldsNotice } from './MissingFieldsNotice';
+import { IncompletePartyNotice } from './IncompletePartyNotice';
 
 interface SendablePreviewProps {
   preview: InvoicePreview;
@@ -47,7 +47,7 @@ export function SendablePreview({ preview }: SendablePreviewProps): ReactNode {
 
   const footer = (
     <>
-      <InvoiceTotal label={content.number} totals={content} />
+      <FooterTotal label={content.number} totals={content} />
       <Button
         label={t('invoiceEditor.preview.send')}
         icon="paper-plane-outline"
@@ -62,7 +62,7 @@ export function SendablePreview({ preview }: SendablePreviewProps): ReactNode {
       {(changes.length > 0 || missingFields) && (
         <View className="w-full max-w-readable self-center px-4 pb-3">
           {missingFields ? (
-            <MissingFieldsNotice
+            <IncompletePartyNotice
               problem={missingFields}
               onPress={() => resolveProblem(missingFields)}
             />

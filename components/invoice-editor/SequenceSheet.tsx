@@ -3,11 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { formatSequence } from '@/domain/numbering';
 import { useNumbering } from '@/hooks/invoice-editor/use-numbering';
-
-import { FormSheet } from './FormSheet';
 
 interface SequenceSheetProps {
   year: number;

@@ -14,7 +14,7 @@ import type { InvoiceDetails } from '@/hooks/invoices/use-invoice-details';
 import { getInvoiceTitle } from '@/templates/invoice/title';
 
 import { DocumentPreview } from './DocumentPreview';
-import { NothingToDoState } from './NothingToDoState';
+import { UnavailableActionState } from './UnavailableActionState';
 
 interface CreditNotePreviewProps {
   details: InvoiceDetails;
@@ -39,7 +39,7 @@ export function CreditNotePreview({ details }: CreditNotePreviewProps): ReactNod
   if (cause) {
     return (
       <StackScreen title={title}>
-        <NothingToDoState
+        <UnavailableActionState
           title={t(`invoices.creditNote.${cause}Title`)}
           message={t(`invoices.creditNote.${cause}Message`)}
         />

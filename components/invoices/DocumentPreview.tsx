@@ -5,7 +5,7 @@ import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Spinner } from '@/components/ui/Spinner';
 import { useDependencies } from '@/context/DependenciesProvider';
-import { useStandaloneHtml } from '@/hooks/invoice-editor/use-standalone-html';
+import { useStandaloneHtml } from '@/hooks/invoices/use-standalone-html';
 import { GUTTER, READABLE_WIDTH } from '@/theme/layout';
 
 interface DocumentPreviewProps {

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { InvoiceTotal } from '@/components/invoice-editor/InvoiceTotal';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useInvoiceDetails } from '@/hooks/invoices/use-invoice-details';
@@ -10,6 +9,7 @@ import { t } from '@/locales/i18n';
 import { getInvoiceTitle } from '@/templates/invoice/title';
 import { GUTTER } from '@/theme/layout';
 
+import { FooterTotal } from './FooterTotal';
 import { InvoiceLineRow } from './InvoiceLineRow';
 import { InvoiceNotFoundScreen } from './InvoiceNotFoundScreen';
 
@@ -25,7 +25,7 @@ export function InvoiceLinesScreen({ invoiceId }: InvoiceLinesScreenProps): Reac
     <StackScreen
       title={t('invoices.detail.lines')}
       isScrollable={false}
-      footer={<InvoiceTotal label={getInvoiceTitle(invoice)} totals={invoice} />}
+      footer={<FooterTotal label={getInvoiceTitle(invoice)} totals={invoice} />}
     >
       <View className="w-full max-w-readable flex-1 self-center">
         <FlashList

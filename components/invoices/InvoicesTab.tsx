@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InvoiceEditorScreen } from '@/components/invoice-editor/InvoiceEditorScreen';
 import { SplitView } from '@/components/ui/SplitView';
 import { NEW_INVOICE_SELECTION_ID, parseConceptId } from '@/hooks/invoices/selection-ids';
 
 import { InvoiceDetailScreen } from './InvoiceDetailScreen';
-import { InvoiceEditorScreen } from './InvoiceEditorScreen';
 import { InvoiceListScreen } from './InvoiceListScreen';
 
 function renderDetail(selectionId: string): ReactNode {

@@ -5,8 +5,8 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useInvoiceDetails } from '@/hooks/invoices/use-invoice-details';
 
 import { InvoiceNotFoundScreen } from './InvoiceNotFoundScreen';
-import { NothingToDoState } from './NothingToDoState';
 import { ReminderForm } from './ReminderForm';
+import { UnavailableActionState } from './UnavailableActionState';
 
 interface ReminderScreenProps {
   invoiceId: string;
@@ -23,7 +23,7 @@ export function ReminderScreen({ invoiceId }: ReminderScreenProps): ReactNode {
 
   return (
     <StackScreen title={t('invoices.reminder.title')}>
-      <NothingToDoState
+      <UnavailableActionState
         title={t('invoices.reminder.notOverdueTitle')}
         message={t('invoices.reminder.notOverdueMessage')}
       />

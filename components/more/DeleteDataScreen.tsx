@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
+import { ExplanationRow } from '@/components/ui/ExplanationRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { TaskProgress } from '@/components/ui/TaskProgress';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useAccountState } from '@/hooks/account/use-account-state';
 import { useCreateBackup } from '@/hooks/backup/use-create-backup';
 import { useLastBackupText } from '@/hooks/backup/use-last-backup-text';
 import { useDeleteAllData } from '@/hooks/more/use-delete-all-data';
 import { useProStatus } from '@/hooks/pro/use-pro-status';
-import { useAccountState } from '@/hooks/sync/use-account-state';
-
-import { ExplanationRow } from './ExplanationRow';
 
 export function DeleteDataScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExplanationRow } from '@/components/ui/ExplanationRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
-
-import { ExplanationRow } from './ExplanationRow';
 
 const TOPICS = [
   { key: 'device', icon: 'phone-portrait-outline' },

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useAccountState } from '@/hooks/account/use-account-state';
 import { useProStatus } from '@/hooks/pro/use-pro-status';
-import { useAccountState } from '@/hooks/sync/use-account-state';
 
 import { MoreRow } from './MoreRow';
 

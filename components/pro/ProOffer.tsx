@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
+import { useAccountState } from '@/hooks/account/use-account-state';
 import { useRestorePurchase } from '@/hooks/pro/use-restore-purchase';
-import { useAccountState } from '@/hooks/sync/use-account-state';
 
 import { OfferNotices } from './OfferNotices';
 import { ProHero } from './ProHero';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { useProEngine } from '@/context/pro-engine-context';
+import { useProEngine } from '@/context/ProProvider';
 import { useProStatus } from '@/hooks/pro/use-pro-status';
 
 import { ActiveSubscription } from './ActiveSubscription';

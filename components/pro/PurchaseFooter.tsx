@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FooterResult } from '@/components/ui/FooterResult';
 import { Notice } from '@/components/ui/Notice';
-import { useProEngine } from '@/context/pro-engine-context';
+import { useProEngine } from '@/context/ProProvider';
 import { useProStatus } from '@/hooks/pro/use-pro-status';
 import { usePurchase } from '@/hooks/pro/use-purchase';
 import { useBillingStore } from '@/store/billing-store';

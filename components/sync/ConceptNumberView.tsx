@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { getYear } from '@/domain/dates';
 import { useNoticeActions } from '@/hooks/sync/use-notice-actions';
-import { useNextNumber } from '@/hooks/sync/use-renumbering';
+import { useNextNumber } from '@/hooks/sync/use-notice-queries';
 import { useResolveNotice } from '@/hooks/sync/use-resolve-notice';
 import type { SyncNoticeOf } from '@/types/sync';
 

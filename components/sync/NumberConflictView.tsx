@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useNoticeActions } from '@/hooks/sync/use-notice-actions';
-import { useCreditNotes, useNextNumber } from '@/hooks/sync/use-renumbering';
+import { useCreditNotes, useNextNumber } from '@/hooks/sync/use-notice-queries';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import type { SyncNoticeOf } from '@/types/sync';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useCreditNotes, useInvoiceRecord } from '@/hooks/sync/use-renumbering';
+import { useCreditNotes, useInvoiceRecord } from '@/hooks/sync/use-notice-queries';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 
 interface RenumberedViewProps {

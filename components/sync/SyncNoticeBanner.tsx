@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useAccountState } from '@/hooks/sync/use-account-state';
+import { useAccountState } from '@/hooks/account/use-account-state';
 import { useSyncNotices } from '@/hooks/sync/use-sync-notices';
 
 import { describeNotice, getNoticeHref } from './describe-notice';

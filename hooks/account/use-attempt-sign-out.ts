@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut } from '@/hooks/sync/use-sign-out';
 import { useToast } from '@/hooks/use-toast';
+
+import { useAccountActions } from './use-account-actions';
 
 /** Returns a function that signs out and shows the result. */
 export function useAttemptSignOut(): () => Promise<void> {
   const { t } = useTranslation();
-  const signOut = useSignOut();
+  const { signOut } = useAccountActions();
   const { showToast } = useToast();
 
   return async function attemptSignOut() {

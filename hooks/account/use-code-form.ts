@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { applyCodeInput, SIGN_IN_CODE_LENGTH } from '@/domain/sign-in-code';
-import { useAccountActions } from '@/hooks/sync/use-account-actions';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorCode } from '@/services/account/errors';
 
 import { describeServerError } from './describe-server-error';
+import { useAccountActions } from './use-account-actions';
 import { useCountdown } from './use-countdown';
 
 const RESEND_DELAY_SECONDS = 30;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountActions } from '@/hooks/sync/use-account-actions';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorCode } from '@/services/account/errors';
 
 import { describeServerError } from './describe-server-error';
+import { useAccountActions } from './use-account-actions';
 
 interface AccountDeletion {
   deleteAccount: () => Promise<void>;

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import { emailFormSchema, type EmailFormValues } from '@/domain/schemas/email';
-import { useAccountActions } from '@/hooks/sync/use-account-actions';
 import { getErrorCode } from '@/services/account/errors';
 
 import { describeServerError } from './describe-server-error';
+import { useAccountActions } from './use-account-actions';
 
 interface EmailForm {
   control: Control<EmailFormValues, unknown, { email: string }>;

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAccountActions } from '@/hooks/sync/use-account-actions';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useDialog } from '@/hooks/use-dialog';
 import { useToast } from '@/hooks/use-toast';
 import { setEntryFilter } from '@/store/entry-filter-store';
 import { clearSelections } from '@/store/selection-store';
+
+import { useAccountActions } from './use-account-actions';
 
 /** Returns a function that offers a backup, then replaces the local records with the account's. */
 export function useReplaceRecords(createBackup: () => Promise<boolean>): () => Promise<void> {

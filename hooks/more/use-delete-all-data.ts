@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
-import { useProEngine } from '@/context/pro-engine-context';
-import { useSignOut } from '@/hooks/sync/use-sign-out';
+import { useProEngine } from '@/context/ProProvider';
+import { useAccountActions } from '@/hooks/account/use-account-actions';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useToast } from '@/hooks/use-toast';
 import { deleteAllData } from '@/services/data/delete-all-data';
@@ -21,7 +21,7 @@ export function useDeleteAllData(): DataDeletion {
   const dependencies = useDependencies();
   const closeScreen = useCloseScreen();
   const proEngine = useProEngine();
-  const signOut = useSignOut();
+  const { signOut } = useAccountActions();
   const { showToast } = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
 

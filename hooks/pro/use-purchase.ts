@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
-import { useProEngine } from '@/context/pro-engine-context';
+import { useProEngine } from '@/context/ProProvider';
 import { useDialog } from '@/hooks/use-dialog';
 
 interface Purchase {

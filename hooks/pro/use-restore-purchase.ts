@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
-import { useProEngine } from '@/context/pro-engine-context';
+import { useProEngine } from '@/context/ProProvider';
 import { describeServerError } from '@/hooks/account/describe-server-error';
 import { useDialog } from '@/hooks/use-dialog';
 import { useToast } from '@/hooks/use-toast';

@@ -17,16 +17,16 @@ export interface NoticeActions {
 }
 
 export function useNoticeActions(): NoticeActions {
-  const context = useDependencies();
+  const dependencies = useDependencies();
   return useMemo(
     () => ({
-      dismissNotice: (noticeId) => dismissNotice(context.database, noticeId),
-      renumberInvoice: (invoiceId) => renumberInvoice(context, invoiceId),
-      renumberConcept: (conceptId) => renumberConcept(context, conceptId),
-      revertEntryChanges: (changes) => revertEntryChanges(context, changes),
-      createCorrectionConcept: (notice) => createCorrectionConcept(context, notice),
-      retryRejectedRecord: (rejected) => retryRejectedRecord(context.database, rejected),
+      dismissNotice: (noticeId) => dismissNotice(dependencies.database, noticeId),
+      renumberInvoice: (invoiceId) => renumberInvoice(dependencies, invoiceId),
+      renumberConcept: (conceptId) => renumberConcept(dependencies, conceptId),
+      revertEntryChanges: (changes) => revertEntryChanges(dependencies, changes),
+      createCorrectionConcept: (notice) => createCorrectionConcept(dependencies, notice),
+      retryRejectedRecord: (rejected) => retryRejectedRecord(dependencies.database, rejected),
     }),
-    [context],
+    [dependencies],
   );
 }

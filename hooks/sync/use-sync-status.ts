@@ -2,7 +2,7 @@ import { useSyncEngine } from '@/context/SyncProvider';
 import { countPendingChanges } from '@/db/pending-changes';
 import { useQuery } from '@/hooks/use-query';
 import { useSetting } from '@/hooks/use-setting';
-import { useSyncStatusStore } from '@/store/sync-status';
+import { useSyncStatusStore } from '@/store/sync-status-store';
 import type { IsoTimestamp } from '@/types/records';
 import type { SyncStatus } from '@/types/sync';
 

@@ -6,7 +6,7 @@ import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
 import { pressButton } from '@/__tests__/support/render-routes';
 import { buildErrorResponse } from '@/__tests__/support/stub-server';
 import { getProfile } from '@/db/profile';
-import { useSyncStatusStore } from '@/store/sync-status';
+import { useSyncStatusStore } from '@/store/sync-status-store';
 
 const VERIFY_ROUTE = 'POST /billing/verify';
 

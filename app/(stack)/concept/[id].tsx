@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { InvoiceEditorScreen } from '@/components/invoices/InvoiceEditorScreen';
+import { InvoiceEditorScreen } from '@/components/invoice-editor/InvoiceEditorScreen';
 
 export default function ConceptRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -10,7 +10,7 @@ import { groupEntriesByMonth, selectEntries } from '@/domain/invoice/entry-selec
 import type { EditSelection } from '@/hooks/invoice-editor/use-draft';
 import type { BillableEntry } from '@/types/entry';
 
-interface EntryListHeadingProps {
+interface EntrySelectionHeadingProps {
   entries: BillableEntry[];
   selectedIds: Pick<ReadonlySet<string>, 'has' | 'size'>;
   editSelection: EditSelection;
@@ -23,11 +23,11 @@ interface Shortcut {
 }
 
 /** The count of selected entries, and shortcuts that select all, none or one month. */
-export function EntryListHeading({
+export function EntrySelectionHeading({
   entries,
   selectedIds,
   editSelection,
-}: EntryListHeadingProps): ReactNode {
+}: EntrySelectionHeadingProps): ReactNode {
   const { t } = useTranslation();
 
   const shortcuts = useMemo<Shortcut[]>(() => {

@@ -4,11 +4,12 @@ import { useDependencies } from '@/context/DependenciesProvider';
 import { mergeIntoAccount, replaceWithAccount } from '@/services/account/account-binding';
 import { chooseProfile, type ProfileSource } from '@/services/account/profile-choice';
 import { requestCode, verifyCode } from '@/services/account/sign-in';
-import { deleteAccount } from '@/services/account/sign-out';
+import { deleteAccount, signOut } from '@/services/account/sign-out';
 
 export interface AccountActions {
   requestCode: (email: string) => Promise<void>;
   verifyCode: (email: string, code: string) => Promise<void>;
+  signOut: () => Promise<void>;
   deleteAccount: () => Promise<void>;
   mergeIntoAccount: () => void;
   replaceWithAccount: () => void;
@@ -16,16 +17,17 @@ export interface AccountActions {
 }
 
 export function useAccountActions(): AccountActions {
-  const context = useDependencies();
+  const dependencies = useDependencies();
   return useMemo(
     () => ({
-      requestCode: (email) => requestCode(context, email),
-      verifyCode: (email, code) => verifyCode(context, email, code),
-      deleteAccount: () => deleteAccount(context),
-      mergeIntoAccount: () => mergeIntoAccount(context.database),
-      replaceWithAccount: () => replaceWithAccount(context.database),
-      chooseProfile: (source) => chooseProfile(context, source),
+      requestCode: (email) => requestCode(dependencies, email),
+      verifyCode: (email, code) => verifyCode(dependencies, email, code),
+      signOut: () => signOut(dependencies),
+      deleteAccount: () => deleteAccount(dependencies),
+      mergeIntoAccount: () => mergeIntoAccount(dependencies.database),
+      replaceWithAccount: () => replaceWithAccount(dependencies.database),
+      chooseProfile: (source) => chooseProfile(dependencies, source),
     }),
-    [context],
+    [dependencies],
   );
 }

@@ -10,11 +10,11 @@ import type { BillableEntry } from '@/types/entry';
 import type { ConceptEntry } from '@/types/invoice';
 import type { VatRate } from '@/types/records';
 
-import { EntryListHeading } from './EntryListHeading';
+import { EntrySelectionHeading } from './EntrySelectionHeading';
 import { EntryVatSheet } from './EntryVatSheet';
 import { SelectableEntryRow } from './SelectableEntryRow';
 
-interface EntryListProps {
+interface SelectableEntryListProps {
   entries: BillableEntry[];
   selectedEntries: ConceptEntry[];
   canChargeVat: boolean;
@@ -31,7 +31,7 @@ function openEntry(entry: BillableEntry): void {
   router.push(`/entry/${entry.id}`);
 }
 
-export function EntryList(props: EntryListProps): ReactNode {
+export function SelectableEntryList(props: SelectableEntryListProps): ReactNode {
   const { entries, selectedEntries, canChargeVat, hasManualLines, editSelection, header, footer } =
     props;
   const [vatEntry, setVatEntry] = useState<BillableEntry | null>(null);
@@ -62,7 +62,7 @@ export function EntryList(props: EntryListProps): ReactNode {
           <View className="gap-3 pb-3">
             {header}
             {(entries.length > 0 || !hasManualLines) && (
-              <EntryListHeading
+              <EntrySelectionHeading
                 entries={entries}
                 selectedIds={chosenRates}
                 editSelection={editSelection}

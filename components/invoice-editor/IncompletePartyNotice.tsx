@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import type { MissingFieldsProblem } from '@/hooks/invoice-editor/missing-fields';
 
-interface MissingFieldsNoticeProps {
+interface IncompletePartyNoticeProps {
   problem: MissingFieldsProblem;
   onPress: () => unknown;
 }
 
-export function MissingFieldsNotice({ problem, onPress }: MissingFieldsNoticeProps): ReactNode {
+export function IncompletePartyNotice({ problem, onPress }: IncompletePartyNoticeProps): ReactNode {
   const { t } = useTranslation();
   const party = problem.type === 'missingProfileFields' ? 'profile' : 'client';
   const fieldNames = problem.fields.map((field) => t(`profile.missing.names.${field}`));

@@ -5,12 +5,12 @@ import { FooterResult } from '@/components/ui/FooterResult';
 import { formatEuro } from '@/domain/money';
 import type { VatBreakdown } from '@/types/invoice';
 
-interface InvoiceTotalProps {
+interface FooterTotalProps {
   label: string;
   totals: VatBreakdown;
 }
 
-export function InvoiceTotal({ label, totals }: InvoiceTotalProps): ReactNode {
+export function FooterTotal({ label, totals }: FooterTotalProps): ReactNode {
   const { t } = useTranslation();
   const caption =
     totals.totalVatCents === 0

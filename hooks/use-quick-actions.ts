@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { deferWhileBusy } from '@/db/transaction';
-import { useToast } from '@/hooks/use-toast';
+import { useRunningTimer, useTimerActions } from '@/hooks/entries/use-timer';
 import type { QuickActionId } from '@/types/platform';
 
-import { useRunningTimer, useTimerActions } from './use-timer';
+import { useToast } from './use-toast';
 
 /** Offers the home screen's quick actions and handles them, also the one that launched the app. */
 export function useQuickActions(): void {

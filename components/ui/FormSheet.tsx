@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Sheet } from '@/components/ui/Sheet';
 import { useConfirmDiscard } from '@/hooks/use-confirm-discard';
+
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;

@@ -1,6 +1,7 @@
 import { useProStatus } from '@/hooks/pro/use-pro-status';
-import type { SyncOverview } from '@/hooks/sync/use-sync-status';
 import { useBillingStore } from '@/store/billing-store';
+
+import type { SyncOverview } from './use-sync-status';
 
 export type SyncCondition =
   | 'locked'

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DraftScreen } from '@/components/invoice-editor/DraftScreen';
-import { SentInvoiceRedirect } from '@/components/invoice-editor/SentInvoiceRedirect';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useEditorTarget } from '@/hooks/invoice-editor/use-editor-target';
+
+import { DraftScreen } from './DraftScreen';
+import { SentInvoiceRedirect } from './SentInvoiceRedirect';
 
 interface InvoiceEditorScreenProps {
   /** Without it, the screen starts a new invoice. */

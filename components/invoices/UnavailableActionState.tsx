@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCloseScreen } from '@/hooks/use-close-screen';
 
-interface NothingToDoStateProps {
+interface UnavailableActionStateProps {
   title: string;
   message: string;
 }
 
 /** Replaces an action that the invoice's status does not allow. */
-export function NothingToDoState({ title, message }: NothingToDoStateProps): ReactNode {
+export function UnavailableActionState({ title, message }: UnavailableActionStateProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
 
