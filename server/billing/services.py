@@ -13,7 +13,7 @@ from django.utils import timezone
 from accounts.models import Account
 from accounts.rate_limits import RateLimit
 from accounts.sessions import InvalidToken
-from billing.errors import InvalidPurchaseError, PurchaseInUseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, PurchaseInUse, StoreUnavailable
 from billing.models import Purchase, RetiredPurchase, hash_store_id
 from billing.stores.base import Subscription, get_verifier
 
@@ -49,7 +49,7 @@ def save_subscription(
     if account not in accounts:
         raise InvalidToken
     if RetiredPurchase.objects.filter(digest=hash_store_id(subscription.store_id)).exists():
-        raise InvalidPurchaseError
+        raise InvalidPurchase
 
     purchase, _ = Purchase.objects.get_or_create(
         store=store,
@@ -59,7 +59,7 @@ def save_subscription(
     )
     if purchase.account not in accounts:
         # A concurrent request linked the purchase after `owner_ids` was read.
-        raise PurchaseInUseError
+        raise PurchaseInUse
     # A lapsed purchase stays with its owner: it has nothing to offer this account.
     if purchase.account != account and subscription.gives_access:
         transfer_purchase(purchase, account, is_confirmed=confirm_transfer)
@@ -74,7 +74,7 @@ def save_subscription(
 
 def transfer_purchase(purchase: Purchase, account: Account, *, is_confirmed: bool) -> None:
     if not is_confirmed:
-        raise PurchaseInUseError
+        raise PurchaseInUse
     TRANSFERS_PER_PURCHASE.consume(f"{purchase.store}:{purchase.environment}:{purchase.store_id}")
     purchase.account = account
     purchase.save(update_fields=["account"])
@@ -86,7 +86,7 @@ def refresh_purchase(purchase: Purchase) -> None:
     release_connection()
     try:
         pro_until = get_verifier(purchase.store).recheck_purchase(purchase).pro_until
-    except InvalidPurchaseError:
+    except InvalidPurchase:
         pro_until = None
     with transaction.atomic():
         for account in lock_accounts([purchase.account_id]):
@@ -95,7 +95,7 @@ def refresh_purchase(purchase: Purchase) -> None:
 
 
 def refresh_lapsed_account(account: Account) -> None:
-    """Looks for a renewal. Raises StoreUnavailableError if a lapse could not be confirmed."""
+    """Looks for a renewal. Raises StoreUnavailable if a lapse could not be confirmed."""
     is_old = Q(checked_at__lt=timezone.now() - STATUS_MAX_AGE)
     was_active_when_checked = Q(checked_at__lt=F("pro_until"))
     stale_purchases = list(account.purchases.filter(is_old | was_active_when_checked))
@@ -103,17 +103,17 @@ def refresh_lapsed_account(account: Account) -> None:
         return
     # A successful check leaves no stale purchase, so only an outage reaches this limit.
     if not RECHECKS_PER_ACCOUNT.try_consume(str(account.pk)):
-        raise StoreUnavailableError
+        raise StoreUnavailable
 
     has_outage = False
     for purchase in stale_purchases:
         try:
             refresh_purchase(purchase)
-        except StoreUnavailableError:
+        except StoreUnavailable:
             has_outage = True
     reload_pro_until(account)
     if has_outage and not account.is_pro:
-        raise StoreUnavailableError
+        raise StoreUnavailable
 
 
 def save_status(purchase: Purchase, pro_until: datetime | None, checked_at: datetime) -> None:

@@ -1,6 +1,6 @@
 from celery import shared_task
 
-from billing.errors import StoreUnavailableError
+from billing.errors import StoreUnavailable
 from billing.models import Purchase
 from billing.services import refresh_purchase
 
@@ -14,7 +14,7 @@ def recheck_all_purchases() -> None:
 
 # The delays stay under Redis's one-hour visibility timeout, after which a task is redelivered.
 @shared_task(
-    autoretry_for=(StoreUnavailableError,), retry_backoff=120, retry_backoff_max=1800, max_retries=5
+    autoretry_for=(StoreUnavailable,), retry_backoff=120, retry_backoff_max=1800, max_retries=5
 )
 def recheck_purchase(purchase_id: int) -> None:
     purchase = Purchase.objects.filter(pk=purchase_id).first()

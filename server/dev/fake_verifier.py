@@ -3,7 +3,7 @@
 import re
 from datetime import datetime
 
-from billing.errors import InvalidPurchaseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, StoreUnavailable
 from billing.models import Purchase, StoreEnvironment
 from billing.stores.base import Subscription
 
@@ -16,11 +16,11 @@ class FakeVerifier:
     def verify_token(self, token: str) -> Subscription:
         match = TOKEN_PATTERN.fullmatch(token)
         if match is None:
-            raise InvalidPurchaseError
+            raise InvalidPurchase
         try:
             expires_at = datetime.fromisoformat(match["expires_at"])
         except ValueError:
-            raise InvalidPurchaseError from None
+            raise InvalidPurchase from None
         return build_subscription(match["purchase_id"], expires_at)
 
     def recheck_purchase(self, purchase: Purchase) -> Subscription:
@@ -30,5 +30,5 @@ class FakeVerifier:
 
 def build_subscription(purchase_id: str, pro_until: datetime | None) -> Subscription:
     if purchase_id == UNREACHABLE_PURCHASE_ID:
-        raise StoreUnavailableError
+        raise StoreUnavailable
     return Subscription(StoreEnvironment.SANDBOX, purchase_id, pro_until)

@@ -99,7 +99,7 @@ class Batch:
             if credited is None or credited["number"] != invoice["creditOfNumber"]:
                 return {
                     "outcome": "creditConflict",
-                    "storedNumber": credited and credited["number"],
+                    "storedNumber": credited["number"] if credited else None,
                 }
 
         number = (invoice["year"], invoice["sequence"])

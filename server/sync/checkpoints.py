@@ -31,6 +31,6 @@ def get_sync_state(account: Account) -> dict[str, Any]:
     checkpoint = get_newest_checkpoint(account)
     return {
         "counters": counters,
-        "checkpoint": checkpoint and checkpoint.id,
+        "checkpoint": checkpoint.id if checkpoint else None,
         "pro_until": account.pro_until,
     }

@@ -14,6 +14,7 @@ from rest_framework.exceptions import NotFound, ValidationError
 from accounts.models import Account
 from accounts.services import lock_account
 
+LOGO_ROOT = "logos"
 MAX_LOGO_BYTES = 5 * 1024 * 1024
 MAX_WIDTH_PIXELS = 600
 # Bounds the memory that decoding takes.
@@ -24,7 +25,7 @@ MIME_TYPES_BY_FORMAT = {"PNG": "image/png", "JPEG": "image/jpeg"}
 
 
 def get_logo_directory(account_id: UUID) -> str:
-    return f"logos/{account_id}"
+    return f"{LOGO_ROOT}/{account_id}"
 
 
 def get_logo_path(account_id: UUID, logo_hash: str) -> str:
@@ -80,6 +81,7 @@ def delete_logo_files(account_id: UUID) -> None:
     directory = get_logo_directory(account_id)
     if not default_storage.exists(directory):
         return
-    for logo_hash in default_storage.listdir(directory)[1]:
+    _, logo_hashes = default_storage.listdir(directory)
+    for logo_hash in logo_hashes:
         default_storage.delete(get_logo_path(account_id, logo_hash))
     default_storage.delete(directory)

@@ -28,9 +28,8 @@ def merge_invoice(stored: Payload, pushed: Payload) -> Payload:
         "remindedAt": reminder["remindedAt"],
         "areEntriesUnlinked": stored["areEntriesUnlinked"] or pushed["areEntriesUnlinked"],
     }
-    if merged | {"updatedAt": pushed["updatedAt"]} == pushed and is_later(
-        pushed["updatedAt"], stored["updatedAt"]
-    ):
+    has_pushed_fields = (merged | {"updatedAt": pushed["updatedAt"]}) == pushed
+    if has_pushed_fields and is_later(pushed["updatedAt"], stored["updatedAt"]):
         return pushed
     if merged == stored:
         return stored

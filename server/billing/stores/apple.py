@@ -16,7 +16,7 @@ from appstoreserverlibrary.signed_data_verifier import (
 )
 from django.conf import settings
 
-from billing.errors import InvalidPurchaseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, StoreUnavailable
 from billing.models import Purchase, StoreEnvironment
 from billing.stores.base import Subscription
 
@@ -48,25 +48,25 @@ def translate_errors() -> Iterator[None]:
         yield
     except VerificationException as error:
         if error.status != VerificationStatus.RETRYABLE_VERIFICATION_FAILURE:
-            raise InvalidPurchaseError from None
+            raise InvalidPurchase from None
         logger.warning("Apple's certificate revocation check did not respond")
-        raise StoreUnavailableError from None
+        raise StoreUnavailable from None
     except APIException as error:
         if error.api_error in INVALID_PURCHASE_ERRORS:
-            raise InvalidPurchaseError from None
+            raise InvalidPurchase from None
         logger.warning("Apple returned HTTP %s (%s)", error.http_status_code, error.raw_api_error)
-        raise StoreUnavailableError from None
+        raise StoreUnavailable from None
     except requests.RequestException as error:
         # The exception's message holds the URL, and with it the transaction id.
         logger.warning("The request to Apple failed with %s", type(error).__name__)
-        raise StoreUnavailableError from None
+        raise StoreUnavailable from None
 
 
 class AppleVerifier:
     def __init__(self, *, enable_online_checks: bool = True) -> None:
         if missing_names := [name for name in REQUIRED_SETTINGS if not getattr(settings, name)]:
             logger.error("Apple purchases cannot be verified without %s", ", ".join(missing_names))
-            raise StoreUnavailableError
+            raise StoreUnavailable
         private_key = Path(settings.APPLE_PRIVATE_KEY_FILE).read_bytes()
         root_certificates = [Path(path).read_bytes() for path in settings.APPLE_ROOT_CERTIFICATES]
         self.decoders = {
@@ -110,7 +110,7 @@ class AppleVerifier:
         transaction = self.decoders[environment].verify_and_decode_signed_transaction(token)
         store_id = transaction.originalTransactionId
         if transaction.productId != settings.BILLING_PRODUCT_ID or store_id is None:
-            raise InvalidPurchaseError
+            raise InvalidPurchase
         return self._fetch_subscription(environment, store_id)
 
     def _fetch_subscription(self, environment: StoreEnvironment, store_id: str) -> Subscription:
@@ -121,7 +121,7 @@ class AppleVerifier:
                 if item.originalTransactionId == store_id:
                     pro_until = self._decode_pro_until(environment, item)
                     return Subscription(environment, store_id, pro_until)
-        raise InvalidPurchaseError
+        raise InvalidPurchase
 
     def _decode_pro_until(
         self, environment: StoreEnvironment, item: LastTransactionsItem

@@ -26,7 +26,7 @@ class Subscription:
 
 
 class Verifier(Protocol):
-    """Both methods raise InvalidPurchaseError or StoreUnavailableError, and can block for long."""
+    """Both methods raise InvalidPurchase or StoreUnavailable, and can block for long."""
 
     def verify_token(self, token: str) -> Subscription: ...
 

@@ -10,7 +10,7 @@ from google.auth.exceptions import GoogleAuthError
 from google.auth.transport.requests import AuthorizedSession
 from google.oauth2.service_account import Credentials
 
-from billing.errors import InvalidPurchaseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, StoreUnavailable
 from billing.models import Purchase, StoreEnvironment
 from billing.stores.base import Subscription
 
@@ -47,7 +47,7 @@ class GoogleVerifier:
     def __init__(self) -> None:
         if not settings.GOOGLE_SERVICE_ACCOUNT_FILE:
             logger.error("Google purchases cannot be verified without GOOGLE_SERVICE_ACCOUNT_FILE")
-            raise StoreUnavailableError
+            raise StoreUnavailable
         self.credentials = Credentials.from_service_account_file(
             settings.GOOGLE_SERVICE_ACCOUNT_FILE, scopes=[OAUTH_SCOPE]
         )
@@ -55,7 +55,7 @@ class GoogleVerifier:
     def verify_token(self, token: str) -> Subscription:
         # Quoting leaves dots alone, and ".." as a path segment would change the URL.
         if not TOKEN_PATTERN.fullmatch(token) or not token.strip("."):
-            raise InvalidPurchaseError
+            raise InvalidPurchase
         return parse_subscription(token, self._fetch_purchase(token))
 
     def recheck_purchase(self, purchase: Purchase) -> Subscription:
@@ -75,18 +75,18 @@ class GoogleVerifier:
         except (GoogleAuthError, requests.RequestException) as error:
             # The exception's message holds the URL, and with it the token.
             logger.warning("The request to Google failed with %s", type(error).__name__)
-            raise StoreUnavailableError from None
+            raise StoreUnavailable from None
         if response.status_code in INVALID_PURCHASE_STATUS_CODES:
-            raise InvalidPurchaseError
+            raise InvalidPurchase
         logger.warning("Google returned HTTP %s", response.status_code)
-        raise StoreUnavailableError
+        raise StoreUnavailable
 
 
 def parse_subscription(token: str, purchase: SubscriptionPurchaseV2) -> Subscription:
     items_by_product = {item["productId"]: item for item in purchase.get("lineItems", [])}
     item = items_by_product.get(settings.BILLING_PRODUCT_ID)
     if item is None:
-        raise InvalidPurchaseError
+        raise InvalidPurchase
     state = purchase["subscriptionState"]
     has_access = state in ACCESS_STATES and "expiryTime" in item
     is_test = "testPurchase" in purchase

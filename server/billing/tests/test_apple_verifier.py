@@ -10,7 +10,7 @@ from appstoreserverlibrary.signed_data_verifier import (
 )
 from cryptography.hazmat.primitives.asymmetric import ec
 
-from billing.errors import InvalidPurchaseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, StoreUnavailable
 from billing.models import Purchase
 from billing.stores.apple import AppleVerifier
 from billing.stores.base import Subscription
@@ -103,7 +103,7 @@ def test_subscription_that_changed_product_grants_nothing(verifier, transport):
 def test_other_subscription_of_the_customer_is_ignored(verifier, transport):
     set_status(transport, 1, originalTransactionId="2000")
 
-    with pytest.raises(InvalidPurchaseError):
+    with pytest.raises(InvalidPurchase):
         verifier.verify_token(sign_transaction())
 
 
@@ -135,7 +135,7 @@ def test_recheck_uses_the_stored_environment(verifier, transport):
     ],
 )
 def test_invalid_proof_is_rejected_without_a_request(verifier, transport, token):
-    with pytest.raises(InvalidPurchaseError):
+    with pytest.raises(InvalidPurchase):
         verifier.verify_token(token)
 
     assert transport.requests == []
@@ -145,20 +145,20 @@ def test_invalid_proof_is_rejected_without_a_request(verifier, transport, token)
 def test_response_with_an_untrusted_signature_is_rejected(verifier, transport, field):
     set_status(transport, 1, **{field: sign_transaction(AppleSigner())})
 
-    with pytest.raises(InvalidPurchaseError):
+    with pytest.raises(InvalidPurchase):
         verifier.verify_token(sign_transaction())
 
 
 @pytest.mark.parametrize(
     ("error_code", "expected_error"),
     [
-        (4000006, InvalidPurchaseError),
-        (4000008, InvalidPurchaseError),
-        (4040005, InvalidPurchaseError),
-        (4040010, InvalidPurchaseError),
-        (4040006, StoreUnavailableError),
-        (4290000, StoreUnavailableError),
-        (5000001, StoreUnavailableError),
+        (4000006, InvalidPurchase),
+        (4000008, InvalidPurchase),
+        (4040005, InvalidPurchase),
+        (4040010, InvalidPurchase),
+        (4040006, StoreUnavailable),
+        (4290000, StoreUnavailable),
+        (5000001, StoreUnavailable),
     ],
 )
 def test_api_error_is_classified(verifier, transport, error_code, expected_error):
@@ -172,7 +172,7 @@ def test_api_error_is_classified(verifier, transport, error_code, expected_error
 def test_unreachable_store_is_an_outage(verifier, transport):
     transport.set_response(STATUS_URLS["Production"], requests.ConnectTimeout())
 
-    with pytest.raises(StoreUnavailableError):
+    with pytest.raises(StoreUnavailable):
         verifier.verify_token(sign_transaction())
 
 
@@ -184,12 +184,12 @@ def test_unreachable_revocation_check_is_an_outage(verifier, monkeypatch):
         SignedDataVerifier, "verify_and_decode_signed_transaction", raise_retryable_failure
     )
 
-    with pytest.raises(StoreUnavailableError):
+    with pytest.raises(StoreUnavailable):
         verifier.verify_token(sign_transaction())
 
 
 def test_missing_configuration_is_an_outage(settings):
     settings.APPLE_PRIVATE_KEY_FILE = ""
 
-    with pytest.raises(StoreUnavailableError):
+    with pytest.raises(StoreUnavailable):
         AppleVerifier()

@@ -5,7 +5,7 @@ import pytest
 import requests
 from cryptography.hazmat.primitives.asymmetric import rsa
 
-from billing.errors import InvalidPurchaseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, StoreUnavailable
 from billing.stores.base import Subscription
 from billing.stores.google import GoogleVerifier
 from billing.tests.transport import encode_private_key
@@ -65,7 +65,7 @@ def test_request_carries_the_access_token(verifier, transport):
 def test_wrong_product_is_rejected(verifier, transport):
     set_state(transport, "ACTIVE", lineItems=[{"productId": "other"}])
 
-    with pytest.raises(InvalidPurchaseError):
+    with pytest.raises(InvalidPurchase):
         verifier.verify_token(TOKEN)
 
 
@@ -96,7 +96,7 @@ def test_token_stays_one_path_segment(verifier, transport):
 
 @pytest.mark.parametrize("token", [".", "..", "a b", "é", pytest.param("a" * 2001, id="long")])
 def test_malformed_token_is_rejected_without_a_request(verifier, transport, token):
-    with pytest.raises(InvalidPurchaseError):
+    with pytest.raises(InvalidPurchase):
         verifier.verify_token(token)
 
     assert transport.requests == []
@@ -105,13 +105,13 @@ def test_malformed_token_is_rejected_without_a_request(verifier, transport, toke
 @pytest.mark.parametrize(
     ("status_code", "expected_error"),
     [
-        pytest.param(400, InvalidPurchaseError, id="wrong app"),
-        (404, InvalidPurchaseError),
-        (410, InvalidPurchaseError),
-        (401, StoreUnavailableError),
-        (403, StoreUnavailableError),
-        (429, StoreUnavailableError),
-        (503, StoreUnavailableError),
+        pytest.param(400, InvalidPurchase, id="wrong app"),
+        (404, InvalidPurchase),
+        (410, InvalidPurchase),
+        (401, StoreUnavailable),
+        (403, StoreUnavailable),
+        (429, StoreUnavailable),
+        (503, StoreUnavailable),
     ],
 )
 def test_api_error_is_classified(verifier, transport, status_code, expected_error):
@@ -124,21 +124,21 @@ def test_api_error_is_classified(verifier, transport, status_code, expected_erro
 def test_unreachable_store_is_an_outage(verifier, transport):
     transport.set_response(TOKENS_URL + TOKEN, requests.ConnectTimeout())
 
-    with pytest.raises(StoreUnavailableError):
+    with pytest.raises(StoreUnavailable):
         verifier.verify_token(TOKEN)
 
 
 def test_rejected_service_account_is_an_outage(verifier, transport):
     transport.set_response(OAUTH_URL, {"error": "invalid_grant"}, status_code=400)
 
-    with pytest.raises(StoreUnavailableError):
+    with pytest.raises(StoreUnavailable):
         verifier.verify_token(TOKEN)
 
 
 def test_outage_log_omits_the_token(verifier, transport, caplog):
     transport.set_response(TOKENS_URL + TOKEN, requests.ConnectionError(TOKENS_URL + TOKEN))
 
-    with pytest.raises(StoreUnavailableError):
+    with pytest.raises(StoreUnavailable):
         verifier.verify_token(TOKEN)
 
     assert caplog.messages == ["The request to Google failed with ConnectionError"]
@@ -147,5 +147,5 @@ def test_outage_log_omits_the_token(verifier, transport, caplog):
 def test_missing_configuration_is_an_outage(settings):
     settings.GOOGLE_SERVICE_ACCOUNT_FILE = ""
 
-    with pytest.raises(StoreUnavailableError):
+    with pytest.raises(StoreUnavailable):
         GoogleVerifier()

@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from rest_framework.test import APIRequestFactory, force_authenticate
 from rest_framework.views import APIView
 
-from billing.errors import StoreUnavailableError
+from billing.errors import StoreUnavailable
 from billing.permissions import HasActivePro
 from billing.services import RECHECKS_PER_ACCOUNT
 from billing.tests.helpers import FUTURE, PAST, create_purchase, get_pro_until
@@ -62,7 +62,7 @@ def test_confirmed_lapse_is_forbidden_without_a_second_store_call(store, free_ac
 
 def test_outage_is_a_503_and_changes_nothing(store, free_account):
     create_purchase(free_account, "token", PAST)
-    store.set_error("token", StoreUnavailableError())
+    store.set_error("token", StoreUnavailable())
 
     assert get_response(free_account).status_code == 503
     assert get_pro_until(free_account) == PAST
@@ -70,7 +70,7 @@ def test_outage_is_a_503_and_changes_nothing(store, free_account):
 
 def test_outage_stays_a_503_past_the_rate_limit(store, free_account):
     create_purchase(free_account, "token", PAST)
-    store.set_error("token", StoreUnavailableError())
+    store.set_error("token", StoreUnavailable())
     for _ in range(RECHECKS_PER_ACCOUNT.max_count):
         get_response(free_account)
 
@@ -81,7 +81,7 @@ def test_outage_stays_a_503_past_the_rate_limit(store, free_account):
 def test_one_renewed_purchase_suffices_during_an_outage_of_another(store, free_account):
     create_purchase(free_account, "unreachable", PAST)
     create_purchase(free_account, "renewed", PAST)
-    store.set_error("unreachable", StoreUnavailableError())
+    store.set_error("unreachable", StoreUnavailable())
     store.set_status("renewed", FUTURE)
 
     assert get_response(free_account).status_code == 200

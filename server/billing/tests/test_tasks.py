@@ -1,4 +1,4 @@
-from billing.errors import InvalidPurchaseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, StoreUnavailable
 from billing.tasks import recheck_all_purchases, recheck_purchase
 from billing.tests.helpers import FAR_FUTURE, FUTURE, create_purchase, get_pro_until
 
@@ -29,7 +29,7 @@ def test_refund_ends_pro(store, free_account):
 
 def test_purchase_that_the_store_no_longer_knows_ends_pro(store, free_account):
     create_purchase(free_account, "token", FUTURE)
-    store.set_error("token", InvalidPurchaseError())
+    store.set_error("token", InvalidPurchase())
 
     recheck_all_purchases()
 
@@ -38,7 +38,7 @@ def test_purchase_that_the_store_no_longer_knows_ends_pro(store, free_account):
 
 def test_outage_keeps_pro(store, free_account):
     create_purchase(free_account, "token", FUTURE)
-    store.set_error("token", StoreUnavailableError())
+    store.set_error("token", StoreUnavailable())
 
     recheck_all_purchases()
 
@@ -47,7 +47,7 @@ def test_outage_keeps_pro(store, free_account):
 
 def test_outage_is_retried(store, free_account):
     purchase = create_purchase(free_account, "token", FUTURE)
-    store.set_error("token", StoreUnavailableError())
+    store.set_error("token", StoreUnavailable())
 
     recheck_purchase.delay(purchase.pk)
 

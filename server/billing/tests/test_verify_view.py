@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from accounts.models import Account
-from billing.errors import InvalidPurchaseError, StoreUnavailableError
+from billing.errors import InvalidPurchase, StoreUnavailable
 from billing.models import Purchase
 from billing.services import VERIFICATIONS_PER_ACCOUNT
 from billing.tests.helpers import FAR_FUTURE, FUTURE, create_purchase, get_pro_until, post_proof
@@ -43,7 +43,7 @@ def test_pro_lasts_until_the_latest_purchase_ends(store, free_account, free_clie
 
 
 def test_invalid_purchase_stores_nothing(store, free_client):
-    store.set_error("token", InvalidPurchaseError())
+    store.set_error("token", InvalidPurchase())
 
     assert get_error(post_proof(free_client, "token")) == (422, "invalid_purchase")
     assert not Purchase.objects.exists()
@@ -51,7 +51,7 @@ def test_invalid_purchase_stores_nothing(store, free_client):
 
 def test_outage_changes_nothing(store, free_account, free_client):
     create_purchase(free_account, "token", FUTURE)
-    store.set_error("token", StoreUnavailableError())
+    store.set_error("token", StoreUnavailable())
 
     assert get_error(post_proof(free_client, "token")) == (503, "store_unavailable")
     assert get_pro_until(free_account) == FUTURE
@@ -70,7 +70,7 @@ def test_malformed_request_is_rejected(free_client, token, fields):
 
 
 def test_failed_verifications_count_towards_the_rate_limit(store, free_client):
-    store.set_error("token", InvalidPurchaseError())
+    store.set_error("token", InvalidPurchase())
     for _ in range(VERIFICATIONS_PER_ACCOUNT.max_count):
         post_proof(free_client, "token")
 

@@ -113,6 +113,10 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         # A time of day: an interval would start anew whenever beat loses its state file.
         "schedule": crontab(hour=3, minute=0),
     },
+    "delete-orphaned-logo-files": {
+        "task": "sync.tasks.delete_orphaned_logo_files",
+        "schedule": crontab(hour=4, minute=0),
+    },
     "delete-expired-rows": {
         "task": "accounts.tasks.delete_expired_rows",
         "schedule": timedelta(minutes=10),

@@ -1,7 +1,7 @@
 """Fields and a serializer that return a value unchanged or refuse it.
 
 DRF's own fields trim text, coerce types and reformat timestamps, which would alter a sent
-invoice. These also skip its validator pipeline, where most of a large push's time went.
+invoice. These also skip its validator pipeline, which would dominate a large push's time.
 """
 
 import re
