@@ -27,7 +27,10 @@ export function useQuickActions(): void {
   }, [quickActions, timerTitle, t]);
 
   function toggleTimer(): void {
-    if (timer) return void timerActions.stop(timer, () => router.navigate('/entry/timer'));
+    if (timer) {
+      void timerActions.stop(timer, () => router.navigate('/entry/timer'));
+      return;
+    }
     if (!timerActions.start(null)) return;
 
     // A screen above the tabs may hold a form, so it stays.

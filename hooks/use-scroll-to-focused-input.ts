@@ -1,7 +1,7 @@
 import { type RefObject, useEffect } from 'react';
 import { Keyboard, type ScrollView, TextInput, type View } from 'react-native';
 
-/** Room above the input for its label. */
+/** The offset above the input for its label. */
 const LABEL_HEIGHT = 44;
 
 /**

@@ -1,19 +1,8 @@
 import type { ClockChange } from '@/domain/entries/entry-range';
 import type { ListedEntry } from '@/types/entry';
 
-import { formatQuantityWithUnit } from './format';
+import { formatHours, formatQuantityWithUnit, joinDetails } from './format';
 import { t } from './i18n';
-
-const SEPARATOR = ' · ';
-
-export function formatHours(hundredths: number): string {
-  return formatQuantityWithUnit(hundredths, 'hour');
-}
-
-/** Joins the parts that are present: `Nachtdienst · 8,00 uur`. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(SEPARATOR);
-}
 
 /** The client's name, or the category of a non-billable entry. */
 export function formatEntryTitle({ category, clientName }: ListedEntry): string {

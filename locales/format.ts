@@ -1,6 +1,8 @@
+import { formatDate } from '@/domain/dates';
+import type { RequiredClientField, RequiredProfileField } from '@/domain/invoice/missing-fields';
 import { formatEuro } from '@/domain/money';
 import { formatQuantity } from '@/domain/quantity';
-import type { Template, Unit } from '@/types/records';
+import type { Template, TimeEntry, Unit } from '@/types/records';
 
 import { t } from './i18n';
 
@@ -25,4 +27,27 @@ export function formatTemplateRate({
   vatRate,
 }: Pick<Template, 'priceCents' | 'unit' | 'vatRate'>): string {
   return t('clients.templates.summary', { price: formatUnitPrice(priceCents, unit), vatRate });
+}
+
+export function formatHours(hundredths: number): string {
+  return formatQuantityWithUnit(hundredths, 'hour');
+}
+
+/** Joins the parts that are present: `Nachtdienst · 8,00 uur`. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** `10-03-2026 · 8,00 uur` */
+export function formatDatedQuantity({
+  date,
+  quantityHundredths,
+  unit,
+}: Pick<TimeEntry, 'date' | 'quantityHundredths' | 'unit'>): string {
+  return joinDetails(formatDate(date), formatQuantityWithUnit(quantityHundredths, unit));
+}
+
+/** `KvK-nummer, IBAN` */
+export function formatFieldNames(fields: (RequiredProfileField | RequiredClientField)[]): string {
+  return fields.map((field) => t(`profile.missing.names.${field}`)).join(', ');
 }

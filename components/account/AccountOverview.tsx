@@ -18,7 +18,7 @@ import { SyncSection } from './SyncSection';
 
 interface AccountOverviewProps {
   email: string;
-  /** Adds a button that leads on into the app. */
+  /** Adds a button that closes the screen. */
   isFromOnboarding: boolean;
 }
 

@@ -21,7 +21,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
   const form = useCodeForm(email);
   const seconds = form.secondsUntilResend;
   const footer = (
-    <Button label={t('account.code.submit')} isBusy={form.isVerifying} onPress={form.submit} />
+    <Button label={t('account.code.submit')} isBusy={form.isVerifying} onPress={form.submitCode} />
   );
 
   return (
@@ -50,7 +50,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
             size="small"
             label={t('account.code.resend')}
             isBusy={form.isResending}
-            onPress={form.resend}
+            onPress={form.resendCode}
           />
         )}
         <Button

@@ -18,7 +18,7 @@ interface DeleteAccountSheetProps {
   onClose: () => void;
 }
 
-/** Mount it to show it. */
+/** Open while it is mounted. */
 export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactNode {
   const { t } = useTranslation();
   const { deleteAccount, isDeleting, failureMessage } = useDeleteAccount();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/input-props';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useAttemptSignOut } from '@/hooks/account/use-attempt-sign-out';
@@ -22,12 +23,17 @@ export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProp
   const { t } = useTranslation();
   const { isPro } = useProStatus();
   const signOut = useAttemptSignOut();
-  const { control, submit, isSubmitting, failureMessage } = useEmailForm(initialEmail, onCodeSent);
+  const { control, submitEmail, isSubmitting, failureMessage } = useEmailForm(
+    initialEmail,
+    onCodeSent,
+  );
 
   return (
     <StackScreen
       title={t('account.title')}
-      footer={<Button label={t('account.email.submit')} isBusy={isSubmitting} onPress={submit} />}
+      footer={
+        <Button label={t('account.email.submit')} isBusy={isSubmitting} onPress={submitEmail} />
+      }
     >
       <StepHeading
         icon={isExpired ? 'time' : 'person'}
@@ -40,12 +46,10 @@ export function EmailStep({ initialEmail, isExpired, onCodeSent }: EmailStepProp
         name="email"
         label={t('account.email.label')}
         hint={t('account.email.hint')}
-        keyboardType="email-address"
+        {...EMAIL_INPUT_PROPS}
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitEmail}
       />
       {!isPro && (
         <Notice

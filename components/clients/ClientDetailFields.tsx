@@ -4,6 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/components/ui/AddressFields';
 import { FormTextField } from '@/components/ui/FormTextField';
+import {
+  EMAIL_INPUT_PROPS,
+  INTEGER_INPUT_PROPS,
+  NAME_INPUT_PROPS,
+  UPPER_CASE_INPUT_PROPS,
+} from '@/components/ui/input-props';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { HOME_COUNTRY, isEuCountry } from '@/domain/countries';
 import type { ClientControl } from '@/hooks/clients/use-client-form';
@@ -26,18 +32,13 @@ export function ClientDetailFields({ control }: ClientDetailFieldsProps): ReactN
         control={control}
         name="contact"
         label={t('clients.editor.contact')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoComplete="off"
+        {...NAME_INPUT_PROPS}
       />
       <FormTextField
         control={control}
         name="email"
         label={t('clients.editor.email')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
+        {...EMAIL_INPUT_PROPS}
       />
       <AddressFields control={control} />
       {hasKvkField && (
@@ -45,8 +46,7 @@ export function ClientDetailFields({ control }: ClientDetailFieldsProps): ReactN
           control={control}
           name="kvk"
           label={t('clients.editor.kvk')}
-          keyboardType="number-pad"
-          autoComplete="off"
+          {...INTEGER_INPUT_PROPS}
         />
       )}
       <FormTextField
@@ -54,9 +54,7 @@ export function ClientDetailFields({ control }: ClientDetailFieldsProps): ReactN
         name="vatId"
         label={t('clients.editor.vatId')}
         hint={!isDutch && isEuCountry(country) ? t('clients.editor.vatIdEuHint') : undefined}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
+        {...UPPER_CASE_INPUT_PROPS}
       />
     </>
   );

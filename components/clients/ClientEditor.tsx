@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingFieldsNotice } from '@/components/profile/MissingFieldsNotice';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { DECIMAL_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/ui/input-props';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { isBusinessAbroad } from '@/domain/default-vat-rate';
 import { findMissingClientFields, type RequiredClientField } from '@/domain/invoice/missing-fields';
@@ -31,7 +32,7 @@ interface ClientEditorProps {
 
 export function ClientEditor({ client, focusField, pickerId }: ClientEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { form, values, templateState, defaultVatRate, isDirty, save } = useClientForm(client);
+  const { form, values, templateState, defaultVatRate, isDirty, saveForm } = useClientForm(client);
   const { control, handleSubmit } = form;
   const { closeWithoutAsking } = useUnsavedChangesGuard(isDirty);
 
@@ -43,7 +44,7 @@ export function ClientEditor({ client, focusField, pickerId }: ClientEditorProps
   useMissingFieldErrors(form, focusField, missingFields);
 
   async function handleSave(output: ClientEditorOutput): Promise<void> {
-    const savedClient = await save(output);
+    const savedClient = await saveForm(output);
     if (!savedClient) return;
     if (pickerId) announceCreatedClient({ pickerId, client: savedClient });
     closeWithoutAsking();
@@ -62,9 +63,7 @@ export function ClientEditor({ client, focusField, pickerId }: ClientEditorProps
         name="name"
         label={t('clients.editor.name')}
         autoFocus={!client}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoComplete="off"
+        {...NAME_INPUT_PROPS}
       />
       {values.hourlyRate !== null && (
         <FormTextField
@@ -73,8 +72,7 @@ export function ClientEditor({ client, focusField, pickerId }: ClientEditorProps
           label={t('clients.editor.hourlyRate')}
           prefix="€"
           suffix={t('clients.editor.exclVat')}
-          keyboardType="decimal-pad"
-          autoComplete="off"
+          {...DECIMAL_INPUT_PROPS}
         />
       )}
       {!focusField && (

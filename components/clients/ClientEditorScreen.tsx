@@ -17,7 +17,7 @@ interface ClientEditorScreenProps {
 export function ClientEditorScreen({ clientId, focusField }: ClientEditorScreenProps): ReactNode {
   const { t } = useTranslation();
   const client = useClient(clientId);
-  // A deletion that arrives while the editor is open must not take away what was typed.
+  // A deletion that arrives while the editor is open must not discard the typed input.
   const [wasDeleted] = useState(client?.deleted);
 
   if (!client || wasDeleted) {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { INTEGER_INPUT_PROPS } from '@/components/ui/input-props';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -26,8 +27,7 @@ export function ClientInvoicingFields({ control }: ClientInvoicingFieldsProps): 
         name="paymentTermDays"
         label={t('clients.editor.paymentTerm')}
         suffix={t('clients.editor.days')}
-        keyboardType="number-pad"
-        autoComplete="off"
+        {...INTEGER_INPUT_PROPS}
         selectTextOnFocus
       />
       <FormTextField

@@ -13,16 +13,10 @@ interface ClientPickerRowProps {
   clientId: string | null;
   onChange: (client: Client) => void;
   error?: string;
-  disabled?: boolean;
 }
 
 /** A row for a RowGroup. It offers the active clients, and an archived one while it is selected. */
-export function ClientPickerRow({
-  clientId,
-  onChange,
-  error,
-  disabled = false,
-}: ClientPickerRowProps): ReactNode {
+export function ClientPickerRow({ clientId, onChange, error }: ClientPickerRowProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const selectedClient = useClient(clientId);
@@ -46,7 +40,7 @@ export function ClientPickerRow({
         value={selectedClient?.name ?? ''}
         placeholder={t('clients.picker.placeholder')}
         error={error}
-        onPress={disabled ? undefined : () => setIsOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
       <OptionSheet
         isOpen={isOpen}

@@ -3,6 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { DECIMAL_INPUT_PROPS } from '@/components/ui/input-props';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { TemplateFormOutput, TemplateFormValues } from '@/domain/schemas/template-form';
@@ -40,8 +41,7 @@ export function TemplateFields({ control }: TemplateFieldsProps): ReactNode {
         label={t('clients.templates.price', { unit: t(`units.singular.${unit.value}`) })}
         prefix="€"
         suffix={t('clients.editor.exclVat')}
-        keyboardType="decimal-pad"
-        autoComplete="off"
+        {...DECIMAL_INPUT_PROPS}
         returnKeyType="done"
       />
       {vatStatus === 'standard' ? (

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import {
   type TemplateFormOutput,
@@ -14,7 +14,6 @@ import {
   toTemplateFormValues,
 } from '@/domain/schemas/template-form';
 import type { TemplateItem } from '@/domain/template-edits';
-import { useConfirmDiscard } from '@/hooks/use-confirm-discard';
 import { useDialog } from '@/hooks/use-dialog';
 
 import { TemplateFields } from './TemplateFields';
@@ -39,17 +38,12 @@ export function TemplateSheet({
 }: TemplateSheetProps): ReactNode {
   const { t } = useTranslation();
   const { confirm } = useDialog();
-  const confirmDiscard = useConfirmDiscard();
   const [becomesDefault, setBecomesDefault] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(templateFormSchema),
     defaultValues: toTemplateFormValues(template),
   });
   const isDirty = formState.isDirty || becomesDefault;
-
-  async function handleClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   function handleDone(fields: TemplateFormOutput): void {
     if (isDirty) onSubmit(fields, becomesDefault);
@@ -69,10 +63,10 @@ export function TemplateSheet({
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title={t(isNew ? 'clients.templates.newTitle' : 'clients.templates.editTitle')}
-      onClose={handleClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={<Button label={t('common.done')} onPress={handleSubmit(handleDone)} />}
     >
       <TemplateFields control={control} />
@@ -96,6 +90,6 @@ export function TemplateSheet({
           )}
         </RowGroup>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { getDate, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -51,7 +52,7 @@ export function CalendarDay({
           tone={isSelected ? 'onPrimary' : 'text'}
           maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
         >
-          {Number(date.slice(8))}
+          {getDate(parseISO(date))}
         </Text>
         {isRecorded && (
           <View

@@ -25,7 +25,7 @@ interface EntryEditorProps {
   /** Absent for a new entry. */
   details?: EntryDetails;
   timerStartedAt?: IsoTimestamp;
-  /** Stands above the fields. */
+  /** Rendered above the fields. */
   children?: ReactNode;
 }
 

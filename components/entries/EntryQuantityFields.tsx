@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { DECIMAL_INPUT_PROPS } from '@/components/ui/input-props';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { EntryForm } from '@/hooks/entries/use-entry-form';
 import { ENTRY_MODES } from '@/types/records';
@@ -41,8 +42,7 @@ export function EntryQuantityFields({ form, entryId }: EntryQuantityFieldsProps)
           label={t(`entries.editor.quantity.${unit}`)}
           placeholder="0"
           suffix={t(`units.plural.${unit}`)}
-          keyboardType="decimal-pad"
-          autoComplete="off"
+          {...DECIMAL_INPUT_PROPS}
           autoFocus={entryId === null && (category ?? templateId) !== null}
           isLarge
         />

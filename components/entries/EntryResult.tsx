@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FooterResult } from '@/components/ui/FooterResult';
 import { calculateLineCents, formatEuro } from '@/domain/money';
-import { formatQuantityWithUnit, formatUnitPrice } from '@/locales/format';
-import { formatHours, joinDetails } from '@/locales/format-entry';
+import {
+  formatHours,
+  formatQuantityWithUnit,
+  formatUnitPrice,
+  joinDetails,
+} from '@/locales/format';
 import type { TimeEntry } from '@/types/records';
 
 interface EntryResultProps {

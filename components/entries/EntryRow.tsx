@@ -12,8 +12,8 @@ import { getEntryRange } from '@/domain/entries/entry-range';
 import { calculateLineCents, formatEuro } from '@/domain/money';
 import { endsNextDay } from '@/domain/time-range';
 import type { OpenDetail } from '@/hooks/use-split-view';
-import { formatQuantityWithUnit } from '@/locales/format';
-import { formatEntryTitle, joinDetails } from '@/locales/format-entry';
+import { formatQuantityWithUnit, joinDetails } from '@/locales/format';
+import { formatEntryTitle } from '@/locales/format-entry';
 import type { EntryStatus, ListedEntry } from '@/types/entry';
 
 interface EntryRowProps {

@@ -14,7 +14,7 @@ import { ValueRow } from '@/components/ui/ValueRow';
 import { YearChips } from '@/components/ui/YearChips';
 import { formatMonthName } from '@/domain/dates';
 import { useHoursCriterion } from '@/hooks/entries/use-hours-criterion';
-import { formatHours } from '@/locales/format-entry';
+import { formatHours } from '@/locales/format';
 
 import { HoursCriterionSummary } from './HoursCriterionSummary';
 

@@ -9,14 +9,14 @@ import {
   CRITERION_HUNDREDTHS,
   type HoursCriterion,
 } from '@/domain/entries/hours-criterion';
-import { formatHours } from '@/locales/format-entry';
+import { formatHours } from '@/locales/format';
 import { t } from '@/locales/i18n';
 
 interface HoursCriterionSummaryProps {
   criterion: HoursCriterion;
 }
 
-/** Above this, a weekly figure is no longer advice. */
+/** A higher weekly figure is unrealistic, so the summary omits it. */
 const MAX_WEEKLY_HOURS = 80;
 
 function formatRemainingHours(criterion: HoursCriterion): string {

@@ -11,7 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { getEntryRange } from '@/domain/entries/entry-range';
 import { endsNextDay } from '@/domain/time-range';
-import { formatBreak, formatEntryTitle, formatTimes, joinDetails } from '@/locales/format-entry';
+import { joinDetails } from '@/locales/format';
+import { formatBreak, formatEntryTitle, formatTimes } from '@/locales/format-entry';
 import type { EntryDetails, ListedEntry } from '@/types/entry';
 
 import { EntryResult } from './EntryResult';

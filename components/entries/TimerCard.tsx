@@ -19,11 +19,12 @@ interface TimerCardProps {
 export function TimerCard({ timer, onStop }: TimerCardProps): ReactNode {
   const { t } = useTranslation();
   const { discard } = useTimerActions();
+  const today = useToday();
   const elapsedSeconds = useElapsedSeconds(timer.startedAt);
   const startInstant = new Date(timer.startedAt);
   const startDate = getToday(startInstant);
   const startTime = getClockTime(startInstant);
-  const time = startDate === useToday() ? startTime : `${formatWeekday(startDate)} ${startTime}`;
+  const time = startDate === today ? startTime : `${formatWeekday(startDate)} ${startTime}`;
 
   return (
     <Card className="flex-row flex-wrap items-center gap-2 border-2 border-accent py-2.5 pl-4 pr-3">

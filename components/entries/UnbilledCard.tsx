@@ -9,7 +9,7 @@ import { SummaryCard } from '@/components/ui/SummaryCard';
 import { Text } from '@/components/ui/Text';
 import { formatEuro } from '@/domain/money';
 import { usePressGuard } from '@/hooks/use-press-guard';
-import { formatHours, joinDetails } from '@/locales/format-entry';
+import { formatHours, joinDetails } from '@/locales/format';
 import type { UnbilledSummary } from '@/types/entry';
 
 interface UnbilledCardProps {

@@ -8,7 +8,7 @@ import { getIsoWeek } from '@/domain/dates';
 import { formatWeekMonths } from '@/domain/entries/calendar';
 import type { WeekItem } from '@/domain/entries/list-items';
 import { formatEuro } from '@/domain/money';
-import { formatHours, joinDetails } from '@/locales/format-entry';
+import { formatHours, joinDetails } from '@/locales/format';
 
 interface WeekHeaderProps {
   week: WeekItem;

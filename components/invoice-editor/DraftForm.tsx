@@ -27,7 +27,7 @@ interface DraftFormProps extends DraftEditor {
   review: DraftReview;
 }
 
-/** With more entries, the other sections come first, because beneath the list nobody finds them. */
+/** With more entries, the other sections come first, so that the list does not hide them. */
 const LONG_LIST_ENTRY_COUNT = 30;
 
 export function DraftForm(props: DraftFormProps): ReactNode {

@@ -6,12 +6,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useDependencies } from '@/context/DependenciesProvider';
-import { formatDate } from '@/domain/dates';
 import { putManualLine, removeManualLine } from '@/domain/invoice/draft-edits';
 import { calculateLineCents, formatEuro } from '@/domain/money';
 import type { DraftReview, EditDraft } from '@/hooks/invoice-editor/use-draft';
 import { useToast } from '@/hooks/use-toast';
-import { formatQuantityWithUnit } from '@/locales/format';
+import { formatDatedQuantity } from '@/locales/format';
 import type { InvoiceDraft, ManualLine } from '@/types/invoice';
 
 import { ManualLineSheet } from './ManualLineSheet';
@@ -30,13 +29,13 @@ export function ManualLines({ draft, review, editDraft }: ManualLinesProps): Rea
   const openLine = draft.manualLines.find((line) => line.id === openLineId);
   const canChargeVat = review.content.profileSnapshot.vatStatus === 'standard';
 
-  function putLine(line: ManualLine): void {
+  function upsertLine(line: ManualLine): void {
     editDraft((current) => putManualLine(current, line));
   }
 
   function handleRemove(line: ManualLine): void {
     editDraft((current) => removeManualLine(current, line.id));
-    showToast({ message: t('invoiceEditor.line.removed'), onUndo: () => putLine(line) });
+    showToast({ message: t('invoiceEditor.line.removed'), onUndo: () => upsertLine(line) });
   }
 
   return (
@@ -49,7 +48,7 @@ export function ManualLines({ draft, review, editDraft }: ManualLinesProps): Rea
           <ListRow
             key={line.id}
             title={line.title}
-            subtitle={`${formatDate(line.date)} · ${formatQuantityWithUnit(line.quantityHundredths, line.unit)}`}
+            subtitle={formatDatedQuantity(line)}
             amount={formatEuro(calculateLineCents(line.quantityHundredths, line.priceCents))}
             amountCaption={
               canChargeVat ? t('invoiceEditor.line.vatCaption', { rate: line.vatRate }) : undefined
@@ -68,7 +67,7 @@ export function ManualLines({ draft, review, editDraft }: ManualLinesProps): Rea
         <ManualLineSheet
           line={openLine ?? { date: draft.invoiceDate, vatRate: review.defaultVatRate }}
           canChargeVat={canChargeVat}
-          onSave={(fields) => putLine({ id: openLineId, ...fields })}
+          onSave={(fields) => upsertLine({ id: openLineId, ...fields })}
           onRemove={openLine && (() => handleRemove(openLine))}
           onClose={() => setOpenLineId(null)}
         />

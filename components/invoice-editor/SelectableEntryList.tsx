@@ -24,7 +24,7 @@ interface SelectableEntryListProps {
   footer: ReactNode;
 }
 
-// FlashList would keep the first row in place, and so push a new notice off the top.
+// Anchoring would push a new notice above the top of the screen.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 function openEntry(entry: BillableEntry): void {

@@ -13,7 +13,7 @@ import { toggleEntry } from '@/domain/invoice/entry-selection';
 import { calculateLineCents, formatEuro } from '@/domain/money';
 import type { EditSelection } from '@/hooks/invoice-editor/use-draft';
 import { useLayout } from '@/hooks/use-layout';
-import { formatQuantityWithUnit } from '@/locales/format';
+import { formatDatedQuantity } from '@/locales/format';
 import type { BillableEntry } from '@/types/entry';
 import type { VatRate } from '@/types/records';
 
@@ -38,7 +38,7 @@ export const SelectableEntryRow = memo(function SelectableEntryRow(
   const { isLargeText } = useLayout();
   const title = entry.templateName || t('invoiceEditor.entries.untitled');
   const date = formatDate(entry.date);
-  const details = `${date} · ${formatQuantityWithUnit(entry.quantityHundredths, entry.unit)}`;
+  const details = formatDatedQuantity(entry);
   const amount = formatEuro(calculateLineCents(entry.quantityHundredths, entry.priceCents));
   const isAmountAboveVat = vatRate !== null && !isLargeText;
 

@@ -25,7 +25,7 @@ type RefusalCause = 'notCreditable' | 'alreadyCredited' | 'sequenceTooLarge';
 export function CreditNotePreview({ details }: CreditNotePreviewProps): ReactNode {
   const { t } = useTranslation();
   const { invoice, creditNotes } = details;
-  const { content, html, hasChanged, isIssuedHere, isSending, send } =
+  const { content, html, hasChanged, isIssuedHere, isSending, sendPreviewedCreditNote } =
     useCreditNotePreview(invoice);
   const title = t('invoices.creditNote.title');
 
@@ -58,7 +58,7 @@ export function CreditNotePreview({ details }: CreditNotePreviewProps): ReactNod
         label={t('invoices.creditNote.send')}
         icon="paper-plane-outline"
         isBusy={isSending}
-        onPress={send}
+        onPress={sendPreviewedCreditNote}
       />
     </>
   );

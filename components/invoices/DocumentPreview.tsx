@@ -15,7 +15,7 @@ interface DocumentPreviewProps {
 }
 
 const A4_ASPECT_RATIO = 210 / 297;
-/** In a low window the page scrolls rather than becoming unreadable. */
+/** In a short window the page scrolls rather than becoming unreadable. */
 const MIN_PAGE_WIDTH = 200;
 
 /** Fills its parent with the A4 document. Use it in a StackScreen that is not scrollable. */

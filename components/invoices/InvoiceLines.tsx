@@ -14,7 +14,7 @@ interface InvoiceLinesProps {
   invoice: Invoice;
 }
 
-/** Keeps the totals within reach. All lines are on a screen of their own. */
+/** Limits the scroll distance to the totals. InvoiceLinesScreen lists every line. */
 const MAX_LINE_COUNT = 5;
 
 export function InvoiceLines({ invoice }: InvoiceLinesProps): ReactNode {

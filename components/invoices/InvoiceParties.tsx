@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { joinDetails } from '@/locales/format-entry';
+import { joinDetails } from '@/locales/format';
 import { listAddressLines } from '@/templates/invoice/header';
 import type { InvoiceContent } from '@/types/invoice';
 

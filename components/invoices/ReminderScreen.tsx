@@ -15,7 +15,7 @@ interface ReminderScreenProps {
 export function ReminderScreen({ invoiceId }: ReminderScreenProps): ReactNode {
   const { t } = useTranslation();
   const details = useInvoiceDetails(invoiceId);
-  // A payment that arrives by sync must not take away what was typed.
+  // A payment that arrives by sync must not discard the typed input.
   const [wasOverdue] = useState(details?.status.type === 'overdue');
 
   if (!details) return <InvoiceNotFoundScreen />;

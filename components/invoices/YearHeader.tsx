@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { YearItem } from '@/domain/invoice/list-items';
-import { joinDetails } from '@/locales/format-entry';
+import { joinDetails } from '@/locales/format';
 
 interface YearHeaderProps {
   item: YearItem;

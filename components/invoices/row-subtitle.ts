@@ -1,5 +1,5 @@
 import { formatDate } from '@/domain/dates';
-import { joinDetails } from '@/locales/format-entry';
+import { joinDetails } from '@/locales/format';
 import type { IsoDate } from '@/types/records';
 
 const WORD_JOINER = '\u2060';

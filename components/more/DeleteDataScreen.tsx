@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
 import { ExplanationRow } from '@/components/ui/ExplanationRow';
+import { UPPER_CASE_INPUT_PROPS } from '@/components/ui/input-props';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -75,9 +76,7 @@ export function DeleteDataScreen(): ReactNode {
         label={t('settings.deleteData.confirmationLabel')}
         value={typedText}
         onChangeText={setTypedText}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        {...UPPER_CASE_INPUT_PROPS}
         returnKeyType="done"
       />
       {isPro && (

@@ -8,7 +8,7 @@ import { useSetting } from '@/hooks/use-setting';
 import { ProfileSteps } from './ProfileSteps';
 import { Welcome } from './Welcome';
 
-/** The form lives here, so that going back to the welcome keeps what was typed. */
+/** Owns the form state, so that returning to Welcome keeps what was typed. */
 export function OnboardingScreen(): ReactNode {
   const form = useProfileForm();
   const confirmDiscard = useConfirmDiscard();

@@ -11,7 +11,9 @@ export function ProScreen(): ReactNode {
   const { isPro } = useProStatus();
 
   // The check at launch may have failed, and the price must be current.
-  useEffect(() => void engine.refresh(), [engine]);
+  useEffect(() => {
+    void engine.refresh();
+  }, [engine]);
 
   return isPro ? <ActiveSubscription /> : <ProOffer />;
 }

@@ -15,7 +15,7 @@ export function PurchaseFooter(): ReactNode {
   const engine = useProEngine();
   const { hasLapsed } = useProStatus();
   const { status, isRefreshing } = useBillingStore();
-  const { purchase, isPurchasing, isCancelled } = usePurchase();
+  const { purchasePro, isPurchasing, isCancelled } = usePurchase();
 
   if (status?.isPending || !status?.displayPrice) {
     const priceLabel = isRefreshing ? t('pro.price.loading') : t('common.retry');
@@ -42,7 +42,7 @@ export function PurchaseFooter(): ReactNode {
         icon="star"
         label={t(hasLapsed ? 'pro.purchase.renewAction' : 'pro.purchase.action')}
         isBusy={isPurchasing}
-        onPress={purchase}
+        onPress={purchasePro}
       />
     </>
   );

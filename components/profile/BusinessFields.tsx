@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AddressFields } from '@/components/ui/AddressFields';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from '@/components/ui/input-props';
 import type { ProfileControl } from '@/hooks/profile/use-profile-form';
 
 interface BusinessFieldsProps {
   control: ProfileControl;
-  /** Set where no field follows, so that the return key does not promise one. */
+  /** Set when no field follows, which changes the return key from `next` to `done`. */
   isLastGroup?: boolean;
 }
 
@@ -20,8 +21,7 @@ export function BusinessFields({ control, isLastGroup = false }: BusinessFieldsP
         control={control}
         name="tradeName"
         label={t('profile.fields.tradeName')}
-        autoCapitalize="words"
-        autoCorrect={false}
+        {...NAME_INPUT_PROPS}
         autoComplete="organization"
       />
       <AddressFields control={control} isOwnAddress hasCountry={false} />
@@ -29,9 +29,7 @@ export function BusinessFields({ control, isLastGroup = false }: BusinessFieldsP
         control={control}
         name="email"
         label={t('profile.fields.email')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         autoComplete="email"
         returnKeyType={isLastGroup ? 'done' : 'next'}
       />

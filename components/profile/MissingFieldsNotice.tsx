@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import type { RequiredClientField, RequiredProfileField } from '@/domain/invoice/missing-fields';
+import { formatFieldNames } from '@/locales/format';
 
 interface MissingFieldsNoticeProps {
   fields: (RequiredProfileField | RequiredClientField)[];
@@ -13,12 +14,11 @@ export function MissingFieldsNotice({ fields }: MissingFieldsNoticeProps): React
 
   if (fields.length === 0) return <Notice tone="success" message={t('profile.missing.complete')} />;
 
-  const names = fields.map((field) => t(`profile.missing.names.${field}`));
   return (
     <Notice
       tone="warning"
       title={t('profile.missing.title')}
-      message={t('profile.missing.message', { fields: names.join(', ') })}
+      message={t('profile.missing.message', { fields: formatFieldNames(fields) })}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { DECIMAL_INPUT_PROPS, UPPER_CASE_INPUT_PROPS } from '@/components/ui/input-props';
 import type { ProfileControl } from '@/hooks/profile/use-profile-form';
 
 interface PaymentFieldsProps {
@@ -18,9 +19,7 @@ export function PaymentFields({ control }: PaymentFieldsProps): ReactNode {
         name="iban"
         label={t('profile.fields.iban')}
         hint={t('profile.fields.ibanHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
+        {...UPPER_CASE_INPUT_PROPS}
       />
       <FormTextField
         control={control}
@@ -29,8 +28,7 @@ export function PaymentFields({ control }: PaymentFieldsProps): ReactNode {
         hint={t('profile.fields.defaultRateHint')}
         prefix="€"
         suffix={t('clients.editor.exclVat')}
-        keyboardType="decimal-pad"
-        autoComplete="off"
+        {...DECIMAL_INPUT_PROPS}
         returnKeyType="done"
       />
     </>

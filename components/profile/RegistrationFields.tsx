@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { INTEGER_INPUT_PROPS, UPPER_CASE_INPUT_PROPS } from '@/components/ui/input-props';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ProfileControl } from '@/hooks/profile/use-profile-form';
@@ -28,17 +29,14 @@ export function RegistrationFields({
         control={control}
         name="kvk"
         label={t('profile.fields.kvk')}
-        keyboardType="number-pad"
-        autoComplete="off"
+        {...INTEGER_INPUT_PROPS}
       />
       <FormTextField
         control={control}
         name="vatId"
         label={t('profile.fields.vatId')}
         hint={t(isExempt ? 'profile.fields.vatIdExemptHint' : 'profile.fields.vatIdHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
+        {...UPPER_CASE_INPUT_PROPS}
         returnKeyType={isLastGroup ? 'done' : 'next'}
       />
       <View role="radiogroup" aria-label={t('profile.fields.vatStatus')}>

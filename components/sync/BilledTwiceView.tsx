@@ -8,9 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { formatDate } from '@/domain/dates';
 import { calculateLineCents, formatEuro } from '@/domain/money';
-import { formatQuantityWithUnit } from '@/locales/format';
+import { formatDatedQuantity } from '@/locales/format';
 import type { SyncNoticeOf } from '@/types/sync';
 
 import { DismissButton } from './DismissButton';
@@ -55,7 +54,7 @@ export function BilledTwiceView({ notice }: BilledTwiceViewProps): ReactNode {
             key={entry.entryId}
             leading={<DateTile date={entry.date} />}
             title={entry.description || t('sync.noDescription')}
-            subtitle={`${formatDate(entry.date)} · ${formatQuantityWithUnit(entry.quantityHundredths, entry.unit)}`}
+            subtitle={formatDatedQuantity(entry)}
             amount={formatEuro(calculateLineCents(entry.quantityHundredths, entry.priceCents))}
           />
         ))}

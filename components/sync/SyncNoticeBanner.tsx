@@ -8,7 +8,7 @@ import { useSyncNotices } from '@/hooks/sync/use-sync-notices';
 
 import { describeNotice, getNoticeHref } from './describe-notice';
 
-/** Shows the one thing about sync that needs the user most, and nothing when all is well. */
+/** Shows the sync problem with the highest priority, if there is one. */
 export function SyncNoticeBanner(): ReactNode {
   const { t } = useTranslation();
   const { status } = useAccountState();

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { IconName } from '@/components/ui/Icon';
 import { formatDate } from '@/domain/dates';
-import { formatQuantityWithUnit } from '@/locales/format';
+import { formatDatedQuantity } from '@/locales/format';
 import type { TypedRecord } from '@/types/sync-record';
 
 export interface RecordDescription {
@@ -20,11 +20,12 @@ export function describeRecord({ type, record }: TypedRecord): RecordDescription
       return { icon: 'person-outline', name: record.name, href: `/client/${record.id}` };
     case 'template':
       return { icon: 'pricetag-outline', name: record.name, href: `/client/${record.clientId}` };
-    case 'entry': {
-      const quantity = formatQuantityWithUnit(record.quantityHundredths, record.unit);
-      const name = `${formatDate(record.date)} · ${quantity}`;
-      return { icon: 'time-outline', name, href: `/entry/${record.id}` };
-    }
+    case 'entry':
+      return {
+        icon: 'time-outline',
+        name: formatDatedQuantity(record),
+        href: `/entry/${record.id}`,
+      };
     case 'concept': {
       const name = formatDate(record.invoiceDate);
       return { icon: 'create-outline', name, href: `/concept/${record.id}` };

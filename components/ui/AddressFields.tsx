@@ -7,6 +7,7 @@ import type { Address } from '@/types/records';
 
 import { Columns } from './Columns';
 import { FormTextField } from './FormTextField';
+import { NAME_INPUT_PROPS, UPPER_CASE_INPUT_PROPS } from './input-props';
 import { RowGroup } from './RowGroup';
 import { SelectRow } from './SelectRow';
 import { translateFieldError } from './translate-field-error';
@@ -39,8 +40,7 @@ export function AddressFields<Values extends Address, Output>({
         control={control}
         name={toPath('street')}
         label={t('common.address.street')}
-        autoCapitalize="words"
-        autoCorrect={false}
+        {...NAME_INPUT_PROPS}
         autoComplete={isOwnAddress ? 'street-address' : 'off'}
       />
       <Columns>
@@ -48,16 +48,14 @@ export function AddressFields<Values extends Address, Output>({
           control={control}
           name={toPath('postcode')}
           label={t('common.address.postcode')}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          {...UPPER_CASE_INPUT_PROPS}
           autoComplete={isOwnAddress ? 'postal-code' : 'off'}
         />
         <FormTextField
           control={control}
           name={toPath('city')}
           label={t('common.address.city')}
-          autoCapitalize="words"
-          autoCorrect={false}
+          {...NAME_INPUT_PROPS}
           autoComplete={isOwnAddress ? 'postal-address-locality' : 'off'}
           textContentType={isOwnAddress ? 'addressCity' : 'none'}
         />

@@ -19,7 +19,7 @@ export function BarChart({
   bars,
   accessibilityLabel,
   height = 168,
-  formatLabel = String,
+  formatLabel = (label) => label,
 }: BarChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);

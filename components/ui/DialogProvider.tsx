@@ -25,7 +25,8 @@ export function DialogProvider({ children }: DialogProviderProps): ReactNode {
     const optionIndex = await new Promise<number | null>((resolve) => {
       setRequests((current) => [...current, { id, question, resolve }]);
     });
-    return question.options.find((_, index) => index === optionIndex)?.value ?? null;
+    if (optionIndex === null) return null;
+    return question.options[optionIndex]?.value ?? null;
   }, []);
 
   function handleAnswer(optionIndex: number | null): void {

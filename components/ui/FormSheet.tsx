@@ -20,5 +20,5 @@ export function FormSheet({ isDirty, onClose, ...props }: FormSheetProps): React
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
-  return <Sheet isOpen onClose={() => void handleClose()} {...props} />;
+  return <Sheet isOpen onClose={handleClose} {...props} />;
 }

@@ -12,7 +12,6 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => unknown;
   variant?: ButtonVariant;
-  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -20,7 +19,6 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   variant = 'secondary',
-  isDisabled = false,
 }: IconButtonProps): ReactNode {
   const handlePress = usePressGuard(onPress);
   const { fillClass, tone } = BUTTON_VARIANTS[variant];
@@ -29,12 +27,10 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={handlePress}
       className={mergeClasses(
         'h-11 w-11 items-center justify-center rounded-[14px] active:opacity-70',
         fillClass,
-        isDisabled && 'opacity-50',
       )}
     >
       <Icon name={icon} tone={tone} />

@@ -8,7 +8,6 @@ const VARIANTS = {
   neutral: { fillClass: 'bg-surface-variant', tone: 'text' },
   accent: { fillClass: 'bg-accent', tone: 'onAccent' },
   success: { fillClass: 'bg-success-fill', tone: 'success' },
-  danger: { fillClass: 'bg-danger-fill', tone: 'danger' },
 } as const;
 
 interface IconTileProps {

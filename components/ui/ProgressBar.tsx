@@ -10,7 +10,7 @@ interface ProgressBarProps {
   progress: number;
   accessibilityLabel: string;
   /** `accent` is for a bar on a SummaryCard. */
-  tone?: 'primary' | 'accent' | 'success' | 'warning' | 'danger';
+  tone?: 'primary' | 'accent' | 'danger';
 }
 
 export function ProgressBar({

@@ -11,7 +11,7 @@ import { Text } from './Text';
 export interface StackHeaderProps {
   title: string;
   /** `close` for an editor, `back` for a screen that only shows something. */
-  leading?: 'close' | 'back' | 'none';
+  leading?: 'close' | 'back';
   /** Replaces the default action of the leading button, which closes the screen. */
   onClose?: () => void;
   action?: ReactNode;
@@ -31,13 +31,11 @@ export function StackHeader({
   return (
     <View className="min-h-[68px] w-full max-w-readable flex-row items-center gap-3 self-center px-4 py-3">
       <View className="w-11">
-        {leading !== 'none' && (
-          <IconButton
-            icon={isBackButton ? 'chevron-back' : 'close'}
-            accessibilityLabel={t(isBackButton ? 'common.back' : 'common.close')}
-            onPress={onClose ?? closeScreen}
-          />
-        )}
+        <IconButton
+          icon={isBackButton ? 'chevron-back' : 'close'}
+          accessibilityLabel={t(isBackButton ? 'common.back' : 'common.close')}
+          onPress={onClose ?? closeScreen}
+        />
       </View>
       <Text
         role="heading"

@@ -16,7 +16,7 @@ interface StackScreenProps extends StackHeaderProps {
   children: ReactNode;
 }
 
-/** Room beneath the focused input for the rest of its card and its error message. */
+/** The margin beneath the focused input for the rest of its card and its error message. */
 const FOCUSED_INPUT_MARGIN = 56;
 
 export function StackScreen({

@@ -14,8 +14,7 @@ interface TimeCardProps {
   label: string;
   /** `''` while no time is chosen. */
   value: ClockTime;
-  /** Without it, the card is read-only. */
-  onChange?: (time: ClockTime) => void;
+  onChange: (time: ClockTime) => void;
   badgeLabel?: string;
   isInvalid?: boolean;
 }
@@ -37,7 +36,6 @@ export function TimeCard({
       <Pressable
         role="button"
         aria-label={joinLabels(label, value, badgeLabel)}
-        disabled={!onChange}
         onPress={() => setIsOpen(true)}
         style={SHADOWS.card}
         className={mergeClasses(
@@ -55,7 +53,7 @@ export function TimeCard({
           {value || EMPTY_TIME}
         </Text>
       </Pressable>
-      {isOpen && onChange && (
+      {isOpen && (
         <DateTimePrompt
           title={label}
           mode="time"

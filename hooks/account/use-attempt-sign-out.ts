@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useAttemptAction } from '@/hooks/use-attempt-action';
 import { useToast } from '@/hooks/use-toast';
 
 import { useAccountActions } from './use-account-actions';
@@ -9,13 +10,11 @@ export function useAttemptSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { signOut } = useAccountActions();
   const { showToast } = useToast();
+  const attemptAction = useAttemptAction();
 
-  return async function attemptSignOut() {
-    try {
+  return () =>
+    attemptAction(async () => {
       await signOut();
       showToast({ message: t('account.signOut.done') });
-    } catch {
-      showToast({ message: t('common.actionFailed'), tone: 'danger' });
-    }
-  };
+    });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { applyCodeInput, SIGN_IN_CODE_LENGTH } from '@/domain/sign-in-code';
+import { usePendingState } from '@/hooks/use-pending-state';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorCode } from '@/services/account/errors';
 
@@ -20,8 +21,8 @@ interface CodeForm {
   secondsUntilResend: number;
   /** Submits by itself once the code is complete. */
   changeText: (text: string) => void;
-  submit: () => Promise<void>;
-  resend: () => Promise<void>;
+  submitCode: () => Promise<void>;
+  resendCode: () => Promise<void>;
 }
 
 export function useCodeForm(email: string): CodeForm {
@@ -32,21 +33,18 @@ export function useCodeForm(email: string): CodeForm {
   const countdown = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
-  const [isVerifying, setIsVerifying] = useState(false);
-  const [isResending, setIsResending] = useState(false);
+  const [isVerifying, trackVerifying] = usePendingState();
+  const [isResending, trackResending] = usePendingState();
 
-  async function verify(completeCode: string): Promise<void> {
+  async function verifyCompleteCode(completeCode: string): Promise<void> {
     setErrorMessage(undefined);
-    setIsVerifying(true);
     try {
-      await verifyCode(email, completeCode);
+      await trackVerifying(() => verifyCode(email, completeCode));
       haptics.notifySuccess();
     } catch (error) {
       setErrorMessage(describeServerError(error));
       // After any other failure the same code may still work.
       if (getErrorCode(error)?.startsWith('code_')) setCode('');
-    } finally {
-      setIsVerifying(false);
     }
   }
 
@@ -55,26 +53,23 @@ export function useCodeForm(email: string): CodeForm {
     if (isVerifying || nextCode === code) return;
     setCode(nextCode);
     setErrorMessage(undefined);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) void verify(nextCode);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) void verifyCompleteCode(nextCode);
   }
 
-  async function submit(): Promise<void> {
-    if (code.length === SIGN_IN_CODE_LENGTH) await verify(code);
+  async function submitCode(): Promise<void> {
+    if (code.length === SIGN_IN_CODE_LENGTH) await verifyCompleteCode(code);
     else setErrorMessage(t('account.code.incomplete'));
   }
 
-  async function resend(): Promise<void> {
+  async function resendCode(): Promise<void> {
     setErrorMessage(undefined);
-    setIsResending(true);
     try {
-      await requestCode(email);
+      await trackResending(() => requestCode(email));
       setCode('');
       countdown.restart();
       showToast({ message: t('account.code.resent'), tone: 'success' });
     } catch (error) {
       setErrorMessage(describeServerError(error));
-    } finally {
-      setIsResending(false);
     }
   }
 
@@ -85,7 +80,7 @@ export function useCodeForm(email: string): CodeForm {
     isResending,
     secondsUntilResend: countdown.remainingSeconds,
     changeText,
-    submit,
-    resend,
+    submitCode,
+    resendCode,
   };
 }

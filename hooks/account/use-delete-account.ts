@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingState } from '@/hooks/use-pending-state';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorCode } from '@/services/account/errors';
 
@@ -17,22 +18,19 @@ export function useDeleteAccount(): AccountDeletion {
   const { t } = useTranslation();
   const actions = useAccountActions();
   const { showToast } = useToast();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [isDeleting, trackDeleting] = usePendingState();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   async function deleteAccount(): Promise<void> {
     setFailureMessage(null);
-    setIsDeleting(true);
     try {
-      await actions.deleteAccount();
+      await trackDeleting(actions.deleteAccount);
       showToast({ message: t('account.deletion.done'), tone: 'success' });
     } catch (error) {
       // A 401 replaces the calling screen with the sign-in form, so only a toast stays visible.
       if (getErrorCode(error) === 'invalid_token') {
         showToast({ message: t('account.deletion.signInFirst'), tone: 'danger' });
       } else setFailureMessage(describeServerError(error));
-    } finally {
-      setIsDeleting(false);
     }
   }
 

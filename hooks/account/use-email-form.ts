@@ -10,9 +10,9 @@ import { useAccountActions } from './use-account-actions';
 
 interface EmailForm {
   control: Control<EmailFormValues, unknown, { email: string }>;
-  submit: () => Promise<void>;
+  submitEmail: () => Promise<void>;
   isSubmitting: boolean;
-  /** A failure that the address is not the cause of. */
+  /** The message for any failure other than an invalid address. */
   failureMessage: string | null;
 }
 
@@ -35,12 +35,12 @@ export function useEmailForm(initialEmail: string, onCodeSent: (email: string) =
     }
   }
 
-  async function submit(): Promise<void> {
+  async function submitEmail(): Promise<void> {
     // A second request would invalidate the code of the first.
     if (formState.isSubmitting) return;
     setFailureMessage(null);
     await handleSubmit(sendCode)();
   }
 
-  return { control, submit, isSubmitting: formState.isSubmitting, failureMessage };
+  return { control, submitEmail, isSubmitting: formState.isSubmitting, failureMessage };
 }

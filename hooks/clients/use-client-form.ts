@@ -30,10 +30,10 @@ interface ClientForm {
   defaultVatRate: VatRate;
   isDirty: boolean;
   /** Resolves to `null` when the user cancels or the write fails. */
-  save: (output: ClientEditorOutput) => Promise<Client | null>;
+  saveForm: (output: ClientEditorOutput) => Promise<Client | null>;
 }
 
-/** The state of the client editor. Nothing is stored before `save`, templates included. */
+/** The state of the client editor. Nothing is stored before `saveForm`, templates included. */
 export function useClientForm(client: Client | undefined): ClientForm {
   const { t } = useTranslation();
   const { createId } = useDependencies();
@@ -84,7 +84,7 @@ export function useClientForm(client: Client | undefined): ClientForm {
     return isConfirmed;
   }
 
-  async function save({ hourlyRate, ...fields }: ClientEditorOutput): Promise<Client | null> {
+  async function saveForm({ hourlyRate, ...fields }: ClientEditorOutput): Promise<Client | null> {
     const hasNoRate = !client && hourlyRate === null && templateState.edits.length === 0;
     if (hasNoRate && !(await confirmWithoutRate())) return null;
 
@@ -103,6 +103,6 @@ export function useClientForm(client: Client | undefined): ClientForm {
     templateState: { ...templateState, editTemplate },
     defaultVatRate,
     isDirty: form.formState.isDirty || templateState.isDirty,
-    save,
+    saveForm,
   };
 }

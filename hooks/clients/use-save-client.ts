@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import type { TemplateEdit } from '@/domain/template-edits';
-import { useAttemptWrite } from '@/hooks/use-attempt-write';
+import { useAttemptWriteWithResult } from '@/hooks/use-attempt-write';
 import { useDialog } from '@/hooks/use-dialog';
 import { formatTemplateRate } from '@/locales/format';
 import {
@@ -21,7 +21,7 @@ export function useSaveClient(): SaveClient {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const { choose } = useDialog();
-  const attemptWrite = useAttemptWrite();
+  const attemptWriteWithResult = useAttemptWriteWithResult();
 
   async function askToReprice(edit: TemplateEdit): Promise<'reprice' | 'keep' | null> {
     const count = listRepricedEntries(dependencies.database, edit).length;
@@ -40,7 +40,7 @@ export function useSaveClient(): SaveClient {
     });
   }
 
-  return async function save(request) {
+  return async function confirmAndSaveClient(request) {
     const repricedTemplateIds: string[] = [];
     for (const edit of request.templateEdits) {
       const answer = await askToReprice(edit);
@@ -48,11 +48,10 @@ export function useSaveClient(): SaveClient {
       if (answer === 'reprice') repricedTemplateIds.push(edit.id);
     }
 
-    let client: Client | null = null;
-    attemptWrite(() => {
-      client = saveClient(dependencies, { ...request, repricedTemplateIds });
-      dependencies.haptics.notifySuccess();
-    });
+    const client = attemptWriteWithResult(() =>
+      saveClient(dependencies, { ...request, repricedTemplateIds }),
+    );
+    if (client) dependencies.haptics.notifySuccess();
     return client;
   };
 }

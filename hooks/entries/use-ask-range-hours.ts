@@ -4,7 +4,8 @@ import { formatDateWithWeekday } from '@/domain/dates';
 import { type EntryRange, findClockChange } from '@/domain/entries/entry-range';
 import { calculateRangeHundredths } from '@/domain/time-range';
 import { useDialog } from '@/hooks/use-dialog';
-import { formatClockChange, formatHours } from '@/locales/format-entry';
+import { formatHours } from '@/locales/format';
+import { formatClockChange } from '@/locales/format-entry';
 
 /**
  * Returns a function that gives the hundredths to bill for a range. Across a clock change it asks

@@ -27,7 +27,7 @@ interface EntryFormOptions {
   /** When they change, the fields that the user has not touched follow. */
   savedValues: EntryFormValues;
   entry?: ListedEntry;
-  /** Whether a template brings the times of its last entry, until the user enters their own. */
+  /** Whether selecting a template pre-fills the times of its last entry, until the user enters their own. */
   suggestsTimes: boolean;
 }
 
@@ -51,7 +51,7 @@ export function useEntryForm({ savedValues, entry, suggestsTimes }: EntryFormOpt
   );
   const suggestedTimes = useRef(suggestsTimes ? serializeTimes(savedValues) : null);
 
-  function hasOwnTimes(): boolean {
+  function hasEditedTimes(): boolean {
     return serializeTimes(form.getValues()) !== suggestedTimes.current;
   }
 
@@ -64,20 +64,20 @@ export function useEntryForm({ savedValues, entry, suggestsTimes }: EntryFormOpt
 
   function selectTemplate(template: TemplateOption): void {
     changeValues({ templateId: template.id, ...getRate(template) });
-    if (hasOwnTimes()) return;
+    if (hasEditedTimes()) return;
     changeValues(getLastTimes(database, template, today));
     suggestedTimes.current = serializeTimes(form.getValues());
   }
 
   function selectClient(nextClientId: string): void {
-    const needsHours = hasOwnTimes() && form.getValues('unit') === 'hour';
+    const needsHours = hasEditedTimes() && form.getValues('unit') === 'hour';
     const template = getDefaultOption(database, nextClientId, { entry, needsHours });
     changeValues({ clientId: nextClientId, templateId: null });
     if (template) selectTemplate(template);
   }
 
   // The client's templates can be added, repriced or deleted while this form is open.
-  const followTemplates = useEffectEvent(() => {
+  const applyTemplateChanges = useEffectEvent(() => {
     const current = form.getValues();
     if (!clientId || current.clientId !== clientId) return;
 
@@ -85,7 +85,7 @@ export function useEntryForm({ savedValues, entry, suggestsTimes }: EntryFormOpt
     if (template) changeValues(getRate(template));
     else selectClient(clientId);
   });
-  useEffect(() => followTemplates(), [templates]);
+  useEffect(() => applyTemplateChanges(), [templates]);
 
   return { ...form, values, templates, changeValues, selectClient, selectTemplate };
 }

@@ -18,8 +18,6 @@ import { useEntryFilterStore } from '@/store/entry-filter-store';
 import type { EntryDetails, ListedEntry } from '@/types/entry';
 import type { IsoDate } from '@/types/records';
 
-export type { EntryOverview };
-
 export function useEntryOverview(): EntryOverview {
   const filterId = useEntryFilterStore((filter) => filter.clientId);
   return useQuery(useCallback((database) => getEntryOverview(database, filterId), [filterId]));

@@ -12,7 +12,7 @@ import type { IsoTimestamp, TimeEntry } from '@/types/records';
 import { useAskRangeHours } from './use-ask-range-hours';
 import { useWriteEntries } from './use-write-entries';
 
-/** Returns a function that asks what it must about a range, saves, and resolves to whether it did. */
+/** Returns a function that confirms an ambiguous range, saves, and resolves to whether it saved. */
 export function useSaveEntry(
   entry: TimeEntry | undefined,
   timerStartedAt: IsoTimestamp | undefined,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAttemptWrite } from '@/hooks/use-attempt-write';
+import { useAttemptWriteWithResult } from '@/hooks/use-attempt-write';
 import { useToast } from '@/hooks/use-toast';
 import type { EntryWriteResult } from '@/services/entries/save-entry';
 
@@ -8,14 +8,12 @@ import type { EntryWriteResult } from '@/services/entries/save-entry';
 export function useWriteEntries(): (write: () => EntryWriteResult) => boolean {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const attemptWrite = useAttemptWrite();
+  const attemptWriteWithResult = useAttemptWriteWithResult();
 
   return function writeEntries(write) {
-    let isWritten = false;
-    attemptWrite(() => {
-      isWritten = write() === 'written';
-      if (!isWritten) showToast({ message: t('entries.editor.refused'), tone: 'danger' });
-    });
-    return isWritten;
+    const result = attemptWriteWithResult(write);
+    if (result !== null && result !== 'written')
+      showToast({ message: t('entries.editor.refused'), tone: 'danger' });
+    return result === 'written';
   };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { findProblem } from '@/domain/invoice/problems';
+import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useDialog } from '@/hooks/use-dialog';
 import { useToast } from '@/hooks/use-toast';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
@@ -24,6 +25,7 @@ export function useConceptActions(
   const dependencies = useDependencies();
   const { choose, confirm } = useDialog();
   const { showToast } = useToast();
+  const attemptWrite = useAttemptWrite();
 
   /** Returns whether the concept was saved. */
   function saveDraft(): boolean {
@@ -31,12 +33,8 @@ export function useConceptActions(
       showToast({ message: t('invoiceEditor.problems.tooManyLines'), tone: 'danger' });
       return false;
     }
-    try {
-      saveConcept(dependencies, conceptId, review.billableDraft);
-    } catch {
-      showToast({ message: t('common.saveFailed'), tone: 'danger' });
+    if (!attemptWrite(() => saveConcept(dependencies, conceptId, review.billableDraft)))
       return false;
-    }
     dependencies.haptics.notifySuccess();
     showToast({ message: t('invoiceEditor.concept.saved') });
     return true;
@@ -70,12 +68,8 @@ export function useConceptActions(
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      deleteConcept(dependencies, conceptId);
-    } catch {
-      showToast({ message: t('common.actionFailed'), tone: 'danger' });
+    if (!attemptWrite(() => deleteConcept(dependencies, conceptId), t('common.actionFailed')))
       return;
-    }
     showToast({ message: t('invoiceEditor.concept.deleted') });
     closeWithoutAsking();
   }

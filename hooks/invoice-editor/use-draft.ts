@@ -88,7 +88,7 @@ export function useDraft(initialDraft: InvoiceDraft, conceptId: string | null): 
     const entryIds = listSelectableEntries(database, client.id, conceptId).map(({ id }) => id);
     const nextDraft = changeClient(draft, review.client, client, entryIds);
     setEdits({ draft: nextDraft, deselected: [] });
-    // Looking at another client's entries is not yet work that could be lost.
+    // Changing the client of an unedited draft does not make it dirty.
     if (!isDirty) setUntouchedDraft(nextDraft);
   }
 

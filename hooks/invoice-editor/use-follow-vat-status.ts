@@ -14,9 +14,16 @@ export function useFollowVatStatus(
   const { database } = useDependencies();
 
   const handleChange = useEffectEvent((change: VatStatusChange) => {
-    const client = draft && getClient(database, draft.clientId);
+    if (!draft) return;
+    const client = getClient(database, draft.clientId);
     if (client) onChange(applyVatStatusChange(draft, change, client));
   });
 
-  useEffect(() => useVatStatusStore.subscribe(({ change }) => change && handleChange(change)), []);
+  useEffect(
+    () =>
+      useVatStatusStore.subscribe(({ change }) => {
+        if (change) handleChange(change);
+      }),
+    [],
+  );
 }

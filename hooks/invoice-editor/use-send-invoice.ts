@@ -1,14 +1,14 @@
 import { router, useNavigation } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import type { InvoiceProblem } from '@/domain/invoice/problems';
 import { useShareInvoice } from '@/hooks/invoices/use-share-invoice';
 import { useSyncBeforeSend } from '@/hooks/sync/use-sync-before-send';
+import { useAttemptWriteWithResult } from '@/hooks/use-attempt-write';
 import { useDialog } from '@/hooks/use-dialog';
-import { useToast } from '@/hooks/use-toast';
-import { sendInvoice, type SendResult } from '@/services/invoices/send-invoice';
+import { usePendingState } from '@/hooks/use-pending-state';
+import { sendInvoice } from '@/services/invoices/send-invoice';
 
 import { isMissingFieldsProblem, openMissingField } from './missing-fields';
 import { useConfirmSmallBusinessLimit } from './use-confirm-small-business-limit';
@@ -27,12 +27,12 @@ export function useSendInvoice(preview: InvoicePreview): InvoiceSender {
   const dependencies = useDependencies();
   const navigation = useNavigation();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const attemptWriteWithResult = useAttemptWriteWithResult();
   const { shareInvoice } = useShareInvoice();
   const { confirmNextNumber } = useNumbering();
   const syncBeforeSend = useSyncBeforeSend();
   const confirmSmallBusinessLimit = useConfirmSmallBusinessLimit(preview);
-  const [isSending, setIsSending] = useState(false);
+  const [isSending, trackSending] = usePendingState();
 
   async function resolveProblem(problem: InvoiceProblem): Promise<void> {
     if (isMissingFieldsProblem(problem)) {
@@ -50,15 +50,6 @@ export function useSendInvoice(preview: InvoicePreview): InvoiceSender {
     }
   }
 
-  function trySend(): SendResult | null {
-    try {
-      return sendInvoice(dependencies, { invoiceId, conceptId, draft, previewedContent: content });
-    } catch {
-      showToast({ message: t('invoiceEditor.preview.sendFailed'), tone: 'danger' });
-      return null;
-    }
-  }
-
   async function shareAndOpenInvoice(): Promise<void> {
     dependencies.haptics.notifySuccess();
     await shareInvoice(invoiceId);
@@ -73,7 +64,10 @@ export function useSendInvoice(preview: InvoicePreview): InvoiceSender {
     if (!navigation.isFocused()) return;
     if (problems.length === 0 && !(await confirmSmallBusinessLimit())) return;
 
-    const result = trySend();
+    const result = attemptWriteWithResult(
+      () => sendInvoice(dependencies, { invoiceId, conceptId, draft, previewedContent: content }),
+      t('invoiceEditor.preview.sendFailed'),
+    );
     if (result?.status === 'sent') await shareAndOpenInvoice();
     if (result?.status === 'changed') preview.setReviewedContent(content);
     if (result?.status === 'refused' && result.problems[0]) {
@@ -81,10 +75,5 @@ export function useSendInvoice(preview: InvoicePreview): InvoiceSender {
     }
   }
 
-  async function sendPreviewedInvoice(): Promise<void> {
-    setIsSending(true);
-    await syncAndSend().finally(() => setIsSending(false));
-  }
-
-  return { isSending, sendPreviewedInvoice, resolveProblem };
+  return { isSending, sendPreviewedInvoice: () => trackSending(syncAndSend), resolveProblem };
 }

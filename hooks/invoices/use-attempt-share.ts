@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '@/hooks/use-dialog';
+import { usePendingState } from '@/hooks/use-pending-state';
 import { MissingLogoError } from '@/services/invoices/invoice-files';
 
 interface ShareAttempt {
@@ -13,7 +13,7 @@ interface ShareAttempt {
 export function useAttemptShare(): ShareAttempt {
   const { t } = useTranslation();
   const { confirm } = useDialog();
-  const [isSharing, setIsSharing] = useState(false);
+  const [isSharing, trackSharing] = usePendingState();
 
   function confirmRetry(error: unknown): Promise<boolean> {
     const isLogoMissing = error instanceof MissingLogoError;
@@ -26,9 +26,8 @@ export function useAttemptShare(): ShareAttempt {
   }
 
   async function attemptShare<T>(share: () => Promise<T>): Promise<T | null> {
-    setIsSharing(true);
     try {
-      return await share().finally(() => setIsSharing(false));
+      return await trackSharing(share);
     } catch (error) {
       return (await confirmRetry(error)) ? attemptShare(share) : null;
     }

@@ -3,8 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useSyncBeforeSend } from '@/hooks/sync/use-sync-before-send';
-import { useAttemptWrite } from '@/hooks/use-attempt-write';
+import { useAttemptWriteWithResult } from '@/hooks/use-attempt-write';
 import { useCloseScreen } from '@/hooks/use-close-screen';
+import { usePendingState } from '@/hooks/use-pending-state';
 import { useQuery } from '@/hooks/use-query';
 import { prepareCreditNote, sendCreditNote } from '@/services/invoices/credit-invoice';
 import { renderInvoiceHtml } from '@/templates/invoice-html';
@@ -19,7 +20,7 @@ interface CreditNotePreview {
   hasChanged: boolean;
   isIssuedHere: boolean;
   isSending: boolean;
-  send: () => Promise<void>;
+  sendPreviewedCreditNote: () => Promise<void>;
 }
 
 /** Follows every commit until the credit note is issued. */
@@ -28,12 +29,12 @@ export function useCreditNotePreview(invoice: Invoice): CreditNotePreview {
   const { clock, haptics } = dependencies;
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const attemptWrite = useAttemptWrite();
+  const attemptWriteWithResult = useAttemptWriteWithResult();
   const syncBeforeSend = useSyncBeforeSend();
   const { shareInvoice } = useShareInvoice();
-  const [isSending, setIsSending] = useState(false);
+  const [isSending, trackSending] = usePendingState();
   const [issuedContent, setIssuedContent] = useState<InvoiceContent | null>(null);
-  // Each attempt moves it on, so that a preview left open past midnight gets the new date.
+  // Updated on each attempt, so that a preview left open past midnight gets the new date.
   const [now, setNow] = useState(() => clock.getNow());
 
   const preparedContent = useQuery(
@@ -48,21 +49,15 @@ export function useCreditNotePreview(invoice: Invoice): CreditNotePreview {
     if (!navigation.isFocused()) return;
     setNow(clock.getNow());
 
-    let creditNoteId: string | null = null;
-    attemptWrite(() => {
-      creditNoteId = sendCreditNote(dependencies, invoice.id, content);
-    });
+    const creditNoteId = attemptWriteWithResult(() =>
+      sendCreditNote(dependencies, invoice.id, content),
+    );
     if (!creditNoteId) return;
 
     setIssuedContent(content);
     haptics.notifySuccess();
     await shareInvoice(creditNoteId);
     if (navigation.isFocused()) closeScreen();
-  }
-
-  async function send(): Promise<void> {
-    setIsSending(true);
-    await syncAndSend().finally(() => setIsSending(false));
   }
 
   return {
@@ -72,6 +67,6 @@ export function useCreditNotePreview(invoice: Invoice): CreditNotePreview {
       content.number !== firstContent.number || content.invoiceDate !== firstContent.invoiceDate,
     isIssuedHere: issuedContent !== null,
     isSending,
-    send,
+    sendPreviewedCreditNote: () => trackSending(syncAndSend),
   };
 }

@@ -1,11 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useProEngine } from '@/context/ProProvider';
 import { useAccountActions } from '@/hooks/account/use-account-actions';
+import { useAttemptAction } from '@/hooks/use-attempt-action';
 import { useCloseScreen } from '@/hooks/use-close-screen';
-import { useToast } from '@/hooks/use-toast';
+import { usePendingState } from '@/hooks/use-pending-state';
 import { deleteAllData } from '@/services/data/delete-all-data';
 import { setEntryFilter } from '@/store/entry-filter-store';
 import { clearSelections } from '@/store/selection-store';
@@ -22,24 +22,21 @@ export function useDeleteAllData(): DataDeletion {
   const closeScreen = useCloseScreen();
   const proEngine = useProEngine();
   const { signOut } = useAccountActions();
-  const { showToast } = useToast();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const attemptAction = useAttemptAction();
+  const [isDeleting, trackDeleting] = usePendingState();
 
-  async function deleteData(): Promise<void> {
-    setIsDeleting(true);
-    try {
-      await signOut();
-      deleteAllData(dependencies);
-      closeScreen();
-      clearSelections();
-      setEntryFilter(null);
-      // The subscription outlives the data. If the store is unreachable, the next launch asks again.
-      void proEngine.refresh();
-    } catch {
-      showToast({ message: t('settings.deleteData.failed'), tone: 'danger' });
-    } finally {
-      setIsDeleting(false);
-    }
+  async function signOutAndDelete(): Promise<void> {
+    await signOut();
+    deleteAllData(dependencies);
+    closeScreen();
+    clearSelections();
+    setEntryFilter(null);
+    // The subscription outlives the data. If the store is unreachable, the next launch asks again.
+    void proEngine.refresh();
+  }
+
+  function deleteData(): Promise<void> {
+    return attemptAction(() => trackDeleting(signOutAndDelete), t('settings.deleteData.failed'));
   }
 
   return { deleteData, isDeleting };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useAttemptWrite } from '@/hooks/use-attempt-write';
 import { useDialog } from '@/hooks/use-dialog';
+import { usePendingState } from '@/hooks/use-pending-state';
 import { useQuery } from '@/hooks/use-query';
 import { chooseLogo, getLogoState, type LogoState, saveLogo } from '@/services/pro/logo';
 
@@ -24,13 +25,13 @@ export function useLogo(): LogoEditor {
   const attemptWrite = useAttemptWrite();
   const { confirm } = useDialog();
   const [failure, setFailure] = useState<LogoFailure | null>(null);
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, trackPicking] = usePendingState();
 
   async function pickLogo(): Promise<void> {
     setFailure(null);
-    setIsPicking(true);
-    const result = await chooseLogo(dependencies).catch(() => 'unreadable' as const);
-    setIsPicking(false);
+    const result = await trackPicking(() => chooseLogo(dependencies)).catch(
+      () => 'unreadable' as const,
+    );
     if (result === 'saved') dependencies.haptics.notifySuccess();
     else if (result !== 'cancelled') setFailure(result);
   }

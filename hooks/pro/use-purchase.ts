@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useProEngine } from '@/context/ProProvider';
 import { useDialog } from '@/hooks/use-dialog';
+import { usePendingState } from '@/hooks/use-pending-state';
 
 interface Purchase {
-  purchase: () => Promise<void>;
+  purchasePro: () => Promise<void>;
   isPurchasing: boolean;
   isCancelled: boolean;
 }
@@ -17,13 +18,11 @@ export function usePurchase(): Purchase {
   const engine = useProEngine();
   const { showMessage } = useDialog();
   const [isCancelled, setIsCancelled] = useState(false);
-  const [isPurchasing, setIsPurchasing] = useState(false);
+  const [isPurchasing, trackPurchasing] = usePendingState();
 
-  async function purchase(): Promise<void> {
+  async function purchasePro(): Promise<void> {
     setIsCancelled(false);
-    setIsPurchasing(true);
-    const outcome = await engine.purchase().catch(() => 'failed' as const);
-    setIsPurchasing(false);
+    const outcome = await trackPurchasing(() => engine.purchase()).catch(() => 'failed' as const);
 
     if (outcome === 'purchased') haptics.notifySuccess();
     if (outcome === 'cancelled') setIsCancelled(true);
@@ -35,5 +34,5 @@ export function usePurchase(): Purchase {
     }
   }
 
-  return { purchase, isPurchasing, isCancelled };
+  return { purchasePro, isPurchasing, isCancelled };
 }

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useProEngine } from '@/context/ProProvider';
 import { describeServerError } from '@/hooks/account/describe-server-error';
 import { useDialog } from '@/hooks/use-dialog';
+import { usePendingState } from '@/hooks/use-pending-state';
 import { useToast } from '@/hooks/use-toast';
 import { getErrorCode } from '@/services/account/errors';
 import { submitPurchaseProof } from '@/services/account/purchase-proof';
@@ -22,7 +22,7 @@ export function useRestorePurchase(): PurchaseRestoration {
   const engine = useProEngine();
   const { confirm, showMessage } = useDialog();
   const { showToast } = useToast();
-  const [isRestoring, setIsRestoring] = useState(false);
+  const [isRestoring, trackRestoring] = usePendingState();
 
   /** Resolves to `false` if the user leaves the purchase with another account. */
   async function linkPurchase(proof: PurchaseProof): Promise<boolean> {
@@ -62,11 +62,5 @@ export function useRestorePurchase(): PurchaseRestoration {
     }
   }
 
-  async function restorePurchase(): Promise<void> {
-    setIsRestoring(true);
-    await restoreAndLink();
-    setIsRestoring(false);
-  }
-
-  return { restorePurchase, isRestoring };
+  return { restorePurchase: () => trackRestoring(restoreAndLink), isRestoring };
 }

@@ -25,7 +25,7 @@ export function useSaveProfile(): (fields: ProfileFormOutput) => Promise<boolean
     const counts = RERATED_TYPES.filter((type) => records[type].length > 0).map((type) =>
       t(`profile.rerate.${type}`, { count: records[type].length }),
     );
-    // Nothing stored needs a question, but the lines of an unsaved draft should still follow.
+    // No stored record changes, but the lines of an unsaved draft must still be re-rated.
     if (counts.length === 0) return 'rerate';
 
     const direction = vatStatus === 'standard' ? 'toStandard' : 'toZero';
@@ -39,7 +39,7 @@ export function useSaveProfile(): (fields: ProfileFormOutput) => Promise<boolean
     });
   }
 
-  return async function save(fields) {
+  return async function confirmAndSaveProfile(fields) {
     const answer = await askToRerate(fields.vatStatus);
     if (answer === null) return false;
     return writeProfile(fields, { shouldRerate: answer === 'rerate' });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/context/DependenciesProvider';
 import type { VatOverview } from '@/domain/vat-overview';
-import { useToast } from '@/hooks/use-toast';
+import { useAttemptAction } from '@/hooks/use-attempt-action';
 import { shareVatOverview, type OverviewFormat } from '@/services/vat/vat-overview';
 
 interface OverviewSharing {
@@ -15,18 +15,16 @@ interface OverviewSharing {
 export function useShareVatOverview(): OverviewSharing {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const { showToast } = useToast();
+  const attemptAction = useAttemptAction();
   const [busyFormat, setBusyFormat] = useState<OverviewFormat | null>(null);
 
   async function shareOverview(overview: VatOverview, format: OverviewFormat): Promise<void> {
     setBusyFormat(format);
-    try {
-      await shareVatOverview(dependencies, overview, format);
-    } catch {
-      showToast({ message: t('vatOverview.export.failed'), tone: 'danger' });
-    } finally {
-      setBusyFormat(null);
-    }
+    await attemptAction(
+      () => shareVatOverview(dependencies, overview, format),
+      t('vatOverview.export.failed'),
+    );
+    setBusyFormat(null);
   }
 
   return { shareOverview, busyFormat };

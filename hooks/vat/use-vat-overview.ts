@@ -18,7 +18,7 @@ interface YearOverview {
 
 function getYearOverview(database: Database, year: number, currentYear: number): YearOverview {
   const overview = getVatOverview(database, getPeriod(year));
-  // The profile has only today's status, so an earlier year goes by its invoices.
+  // The profile has only today's status, so an earlier year takes it from its invoices.
   const isSmallBusiness =
     year < currentYear
       ? overview.total.zeroRates.some(({ reason }) => reason === 'smallBusiness')
