@@ -38,7 +38,7 @@ export function downloadLogo(connection: Connection, hash: string): Promise<Sche
   return sendRequest(connection, { method: 'GET', url: `/logos/${hash}` });
 }
 
-/** The token travels as a subprotocol, because proxies log URLs. */
+/** The token is sent as a subprotocol, because proxies log URLs. */
 export function openChangeSocket(
   WebSocket: SocketConstructor,
   serverUrl: string,

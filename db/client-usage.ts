@@ -1,9 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, count, desc, eq, max } from 'drizzle-orm';
 
 import type { Database } from '@/types/database';
-import type { TimeEntry } from '@/types/records';
+import type { EntryStatus } from '@/types/entry';
 
-import { entryColumns } from './entries';
 import { totalAmountCents } from './entry-totals';
 import { concepts, entries, invoices } from './schema';
 
@@ -23,21 +22,6 @@ export function isClientInUse(database: Database, clientId: string): boolean {
   return queries.some((query) => query.limit(1).get() !== undefined);
 }
 
-/** Returns the client's entries that are open or in a concept. */
-export function listUninvoicedEntries(database: Database, clientId: string): TimeEntry[] {
-  return database
-    .select(entryColumns)
-    .from(entries)
-    .where(
-      and(
-        eq(entries.deleted, false),
-        inArray(entries.status, ['open', 'concept']),
-        eq(entries.clientId, clientId),
-      ),
-    )
-    .all();
-}
-
 /** Sums each client's open entries excluding VAT. */
 export function getOpenCentsByClientId(database: Database): Map<string | null, number> {
   const rows = database
@@ -47,4 +31,25 @@ export function getOpenCentsByClientId(database: Database): Map<string | null, n
     .groupBy(entries.clientId)
     .all();
   return new Map(rows.map((row) => [row.clientId, row.openCents]));
+}
+
+/** Returns the clients that have entries of `status`, the one with the most entries first. */
+export function listClientIdsByEntryCount(database: Database, status: EntryStatus): string[] {
+  return database
+    .select({ clientId: entries.clientId })
+    .from(entries)
+    .where(and(eq(entries.deleted, false), eq(entries.status, status)))
+    .groupBy(entries.clientId)
+    .orderBy(desc(count()), desc(max(entries.date)))
+    .all()
+    .flatMap(({ clientId }) => clientId ?? []);
+}
+
+export function getLastInvoicedClientId(database: Database): string | undefined {
+  return database
+    .select({ clientId: invoices.clientId })
+    .from(invoices)
+    .orderBy(desc(invoices.year), desc(invoices.sequence))
+    .limit(1)
+    .get()?.clientId;
 }

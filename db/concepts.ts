@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/types/database';
 import type { Concept } from '@/types/invoice';
@@ -39,5 +39,18 @@ export function listConcepts(database: Database): Concept[] {
     .from(concepts)
     .where(eq(concepts.deleted, false))
     .orderBy(desc(concepts.invoiceDate))
+    .all();
+}
+
+/** Returns the concepts whose typed number a sent invoice already has. */
+export function listConceptsWithTakenNumber(database: Database): Concept[] {
+  const isNumberTaken = sql`exists (
+    select 1 from ${invoices}
+    where ${invoices.year} = cast(substr(${concepts.invoiceDate}, 1, 4) as integer)
+      and ${invoices.sequence} = ${concepts.sequence})`;
+  return database
+    .select()
+    .from(concepts)
+    .where(and(eq(concepts.deleted, false), isNotNull(concepts.sequence), isNumberTaken))
     .all();
 }

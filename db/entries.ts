@@ -1,5 +1,7 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 
+import { compareByStart } from '@/domain/entries/entry-range';
+import { compareText } from '@/domain/text';
 import type { Database } from '@/types/database';
 import type { BillableEntry, EntryStatus } from '@/types/entry';
 import type { TimeEntry } from '@/types/records';
@@ -41,8 +43,7 @@ function selectBillableEntries(database: Database, condition: SQL | undefined): 
 
 // Sorted here, because an ORDER BY makes SQLite prefer the index over all of a client's entries.
 export function compareChronologically(left: SortableEntry, right: SortableEntry): number {
-  if (left.date !== right.date) return left.date < right.date ? -1 : 1;
-  return `${left.start ?? '~'} ${left.id}` < `${right.start ?? '~'} ${right.id}` ? -1 : 1;
+  return compareByStart(left, right) || compareText(left.id, right.id);
 }
 
 function matchOpenEntries(clientId: string): SQL | undefined {
@@ -66,7 +67,7 @@ export function listOpenEntryIds(database: Database, clientId: string): string[]
 }
 
 /** Returns those of `ids` that can still be billed to the client, oldest first. */
-export function listUnbilledEntries(
+export function listBillableEntries(
   database: Database,
   clientId: string,
   ids: string[],
@@ -75,4 +76,29 @@ export function listUnbilledEntries(
     database,
     and(inIdList(entries.id, ids), sql`${statusColumn} != 'invoiced'`),
   ).filter((entry) => !entry.deleted && entry.clientId === clientId);
+}
+
+/** Returns those of `ids` that are on a sent invoice. */
+export function listInvoicedEntryIds(database: Database, ids: string[]): string[] {
+  return database
+    .select({ id: entries.id })
+    .from(entries)
+    .where(and(inIdList(entries.id, ids), eq(entries.status, 'invoiced')))
+    .all()
+    .map((row) => row.id);
+}
+
+/** Returns the client's entries that are open or in a concept. */
+export function listUninvoicedEntries(database: Database, clientId: string): TimeEntry[] {
+  return database
+    .select(entryColumns)
+    .from(entries)
+    .where(
+      and(
+        eq(entries.deleted, false),
+        inArray(entries.status, ['open', 'concept']),
+        eq(entries.clientId, clientId),
+      ),
+    )
+    .all();
 }

@@ -1,11 +1,12 @@
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/types/database';
 
 import { inIdList } from './id-list';
 import { entries, entryLinks } from './schema';
 
-export type EntryLink = typeof entryLinks.$inferSelect;
+type EntryLink = typeof entryLinks.$inferSelect;
 
 export function listEntryLinks(database: Database, entryId: string): EntryLink[] {
   return database.select().from(entryLinks).where(eq(entryLinks.entryId, entryId)).all();
@@ -47,4 +48,47 @@ export function replaceEntryLinks(
     )
     .run();
   refreshEntryStatuses(database, [...entryIds, ...previousLinks.map((link) => link.entryId)]);
+}
+
+/** Returns the entries that any concept other than `conceptIds` refers to. */
+export function listEntryIdsOfOtherConcepts(database: Database, conceptIds: string[]): string[] {
+  return database
+    .select({ entryId: entryLinks.entryId })
+    .from(entryLinks)
+    .where(
+      and(
+        eq(entryLinks.documentType, 'concept'),
+        sql`not ${inIdList(entryLinks.documentId, conceptIds)}`,
+      ),
+    )
+    .all()
+    .map((row) => row.entryId);
+}
+
+/** Returns the ids of the invoices that bill any of `entryIds`. */
+export function listBillingInvoiceIds(database: Database, entryIds: string[]): string[] {
+  return database
+    .selectDistinct({ id: entryLinks.documentId })
+    .from(entryLinks)
+    .where(and(inIdList(entryLinks.entryId, entryIds), eq(entryLinks.documentType, 'invoice')))
+    .all()
+    .map((row) => row.id);
+}
+
+/** Returns the ids of the other invoices that bill an entry of `invoiceId`. */
+export function listOverlappingInvoiceIds(database: Database, invoiceId: string): string[] {
+  const otherLinks = alias(entryLinks, 'other_links');
+  return database
+    .selectDistinct({ id: otherLinks.documentId })
+    .from(entryLinks)
+    .innerJoin(otherLinks, eq(otherLinks.entryId, entryLinks.entryId))
+    .where(
+      and(
+        eq(entryLinks.documentId, invoiceId),
+        ne(otherLinks.documentId, invoiceId),
+        eq(otherLinks.documentType, 'invoice'),
+      ),
+    )
+    .all()
+    .map((row) => row.id);
 }

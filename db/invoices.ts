@@ -1,9 +1,9 @@
 import { and, between, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 
+import type { Period } from '@/domain/dates';
 import { getSupplyPeriod } from '@/domain/invoice/supply-period';
 import type { Database } from '@/types/database';
 import type { Invoice } from '@/types/invoice';
-import type { IsoDate } from '@/types/records';
 
 import { getConcept, storeConcept } from './concepts';
 import { raiseCounter } from './counters';
@@ -99,11 +99,18 @@ export function listCreditNotes(database: Database, invoiceId: string): InvoiceS
     .all();
 }
 
+/** Reads only an index, because a first sync asks this for every invoice. */
+export function listCreditNoteIds(database: Database, invoiceId: string): string[] {
+  return database
+    .select({ id: invoices.id })
+    .from(invoices)
+    .where(eq(invoices.creditOfId, invoiceId))
+    .all()
+    .map((row) => row.id);
+}
+
 /** Returns the invoices and credit notes dated within `period`, oldest first. */
-export function listInvoicesInPeriod(
-  database: Database,
-  period: { from: IsoDate; to: IsoDate },
-): InvoiceSummary[] {
+export function listInvoicesInPeriod(database: Database, period: Period): InvoiceSummary[] {
   return database
     .select(summaryColumns)
     .from(invoices)

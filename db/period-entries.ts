@@ -5,20 +5,21 @@ import type { Database } from '@/types/database';
 import type { TimeEntry } from '@/types/records';
 
 import { entryColumns } from './entries';
+import { matchLiveEntries } from './entry-list';
 import { clients, entries, entryLinks, invoices, templates } from './schema';
 
-export interface NamedEntry extends TimeEntry {
+interface ExportedEntry extends TimeEntry {
   clientName: string | null;
   templateName: string | null;
   invoiceNumber: string | null;
 }
 
-function isInPeriod({ from, to }: Period): SQL | undefined {
-  return and(eq(entries.deleted, false), between(entries.date, from, to));
+function matchPeriod({ from, to }: Period): SQL | undefined {
+  return and(matchLiveEntries(null), between(entries.date, from, to));
 }
 
-/** Returns the entries dated within `period`, oldest first. */
-export function listEntriesInPeriod(database: Database, period: Period): NamedEntry[] {
+/** Returns the entries dated within `period` with their invoice numbers, oldest first. */
+export function listExportedEntries(database: Database, period: Period): ExportedEntry[] {
   // There are two numbers if two offline devices each billed the entry.
   const invoiceNumber = sql<string | null>`(
     select group_concat(${invoices.number}, ', ') from ${entryLinks}
@@ -35,14 +36,14 @@ export function listEntriesInPeriod(database: Database, period: Period): NamedEn
     .from(entries)
     .leftJoin(clients, eq(clients.id, entries.clientId))
     .leftJoin(templates, eq(templates.id, entries.templateId))
-    .where(isInPeriod(period))
+    .where(matchPeriod(period))
     .orderBy(entries.date, entries.start)
     .all();
 }
 
 export function countEntriesInPeriod(database: Database, period: Period): number {
   return (
-    database.select({ count: count() }).from(entries).where(isInPeriod(period)).get()?.count ?? 0
+    database.select({ count: count() }).from(entries).where(matchPeriod(period)).get()?.count ?? 0
   );
 }
 
@@ -51,7 +52,7 @@ export function listEntryYears(database: Database, lastYear = 9999): number[] {
   const latestEntry = database
     .select({ date: entries.date })
     .from(entries)
-    .where(isInPeriod({ from: '', to: `${String(lastYear).padStart(4, '0')}-12-31` }))
+    .where(matchPeriod({ from: '', to: `${String(lastYear).padStart(4, '0')}-12-31` }))
     .orderBy(desc(entries.date))
     .limit(1)
     .get();

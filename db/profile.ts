@@ -1,3 +1,4 @@
+import { EMPTY_PROFILE } from '@/domain/empty-profile';
 import type { Database } from '@/types/database';
 import type { Profile } from '@/types/records';
 
@@ -6,4 +7,8 @@ import { profiles } from './schema';
 /** Returns `undefined` while onboarding was skipped and no profile has been saved. */
 export function getProfile(database: Database): Profile | undefined {
   return database.select().from(profiles).get();
+}
+
+export function getProfileOrEmpty(database: Database): Omit<Profile, 'updatedAt'> {
+  return getProfile(database) ?? EMPTY_PROFILE;
 }

@@ -7,7 +7,7 @@ import { setSetting } from './settings';
 
 const { settings, ...recordTables } = schema;
 
-/** Empties every table but `settings`. Call it in a transaction: it lifts the invoice lock. */
+/** Empties every table but `settings`. Call it in a transaction: it disables the delete trigger. */
 export function deleteRecordRows(database: Database): void {
   setSetting(database, 'isDeletingAllData', true);
   Object.values(recordTables).forEach((table) => database.delete(table).run());

@@ -1,6 +1,6 @@
 import countryNames from './country-names.json';
 
-export interface Country {
+interface Country {
   /** ISO 3166-1 alpha-2, or `XK` for Kosovo. */
   code: string;
   name: string;

@@ -19,7 +19,7 @@ import type { ClockTime, IsoDate, IsoTimestamp } from '@/types/records';
 export const QUARTERS = [1, 2, 3, 4] as const;
 export type Quarter = (typeof QUARTERS)[number];
 
-export interface IsoWeek {
+interface IsoWeek {
   year: number;
   week: number;
 }

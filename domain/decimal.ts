@@ -1,5 +1,8 @@
 /** Dutch decimal notation for integer hundredths, shared by amounts and quantities. */
-import type { ParseResult } from './parse-result';
+
+/** A parsed value, or the cause of the refusal. */
+export type ParseResult<Cause extends string> =
+  { isValid: true; value: number } | { isValid: false; cause: Cause };
 
 export type DecimalError = 'invalid' | 'tooManyDecimals' | 'tooLarge';
 

@@ -1,7 +1,7 @@
-import { sanitizeLine } from './text';
+import { sanitizeLine, truncateToBytes } from './text';
 
 /** File systems allow 255 bytes. The margin is for iOS, which decomposes accented letters. */
-export const MAX_FILE_NAME_BYTES = 150;
+const MAX_FILE_NAME_BYTES = 150;
 
 const FALLBACK_BASE_NAME = 'Notuur';
 /** Reserved on Windows, as a path separator or in a URI. */
@@ -10,18 +10,6 @@ const RESERVED_CHARACTER_PATTERN = /[\\/:*?"<>|#%[\]{}^`;]/g;
 const DIRECTION_MARK_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d) ?(\.|$)/i;
 const EXTENSION_PATTERN = /\.[a-z\d]{2,8}$/;
-
-export function truncateToBytes(text: string, maxByteCount: number): string {
-  const encoder = new TextEncoder();
-  let result = '';
-  let byteCount = 0;
-  for (const character of text) {
-    byteCount += encoder.encode(character).length;
-    if (byteCount > maxByteCount) break;
-    result += character;
-  }
-  return result;
-}
 
 /**
  * Makes `fileName` one path segment that is valid on iOS, Android and Windows, in a ZIP and in a

@@ -5,8 +5,8 @@ import {
   MINUS_SIGN,
   normalizeNumberText,
   parseDecimal,
+  type ParseResult,
 } from './decimal';
-import type { ParseResult } from './parse-result';
 
 export type EuroError = 'empty' | DecimalError;
 

@@ -7,10 +7,10 @@ import {
   MINUS_SIGN,
   normalizeNumberText,
   parseDecimal,
+  type ParseResult,
   trimTrailingZeros,
 } from './decimal';
 import { divideRounded } from './money';
-import type { ParseResult } from './parse-result';
 
 export type QuantityError = 'empty' | 'negative' | 'invalidMinutes' | DecimalError;
 

@@ -1,5 +1,5 @@
 import { HOME_COUNTRY } from './countries';
-import type { VatOverviewInvoice } from './vat-overview';
+import { getRateTotal, type VatOverviewInvoice } from './vat-overview';
 
 export const SMALL_BUSINESS_LIMIT_CENTS = 2_000_000;
 
@@ -19,6 +19,5 @@ function isZeroRateCounted({ zeroRateReason, clientSnapshot }: RevenueSource): b
  */
 export function getCountedRevenueCents(invoice: RevenueSource): number {
   if (isZeroRateCounted(invoice)) return invoice.totalExclCents;
-  const zeroRateGroup = invoice.vatGroups.find((group) => group.vatRate === 0);
-  return invoice.totalExclCents - (zeroRateGroup?.baseCents ?? 0);
+  return invoice.totalExclCents - getRateTotal(invoice, 0).baseCents;
 }

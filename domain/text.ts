@@ -18,7 +18,7 @@ export function isStorableText(text: string): boolean {
   return !text.includes('\0') && dropUnpairedSurrogates(text) === text;
 }
 
-export function removeIllegalCharacters(text: string): string {
+function removeIllegalCharacters(text: string): string {
   return dropUnpairedSurrogates(text).replace(ILLEGAL_CHARACTER_PATTERN, '');
 }
 
@@ -36,10 +36,13 @@ function isLetterOrDigit(character: string): boolean {
   return character.toLowerCase() !== character.toUpperCase() || /\d/.test(character);
 }
 
-/** The initials of the first two words of `name`, or its first character if it has no letters. */
+const NAME_PARTICLES = / (de|den|der|het|van|en)(?= )/gi;
+
+/** The initials of the first two main words of `name`, or its first character without letters. */
 export function getInitials(name: string): string {
   const line = sanitizeLine(name).normalize('NFC');
-  const initials = line.split(' ').flatMap((word) => Array.from(word).find(isLetterOrDigit) ?? []);
+  const words = line.replace(NAME_PARTICLES, '').split(' ');
+  const initials = words.flatMap((word) => Array.from(word).find(isLetterOrDigit) ?? []);
   const characters = initials.length > 0 ? initials.slice(0, 2) : Array.from(line).slice(0, 1);
   return characters.join('').toUpperCase();
 }
@@ -51,4 +54,22 @@ export function normalizeForSearch(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .trim()
     .toLowerCase();
+}
+
+/** Compares by code unit, for dates, numbers and ids. Names need a collator. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+export function truncateToBytes(text: string, maxByteCount: number): string {
+  const encoder = new TextEncoder();
+  let result = '';
+  let byteCount = 0;
+  for (const character of text) {
+    byteCount += encoder.encode(character).length;
+    if (byteCount > maxByteCount) break;
+    result += character;
+  }
+  return result;
 }

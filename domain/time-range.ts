@@ -4,7 +4,7 @@ import { addDays, countDaysBetween, toInstant } from './dates';
 import { MAX_HOURS_HUNDREDTHS } from './limits';
 import { convertMinutesToHundredths } from './quantity';
 
-export interface ClockRange {
+interface ClockRange {
   start: ClockTime;
   end: ClockTime;
 }

@@ -3,6 +3,7 @@ import type { IsoDate, VatRate } from '@/types/records';
 
 import { HOME_COUNTRY, isEuCountry } from './countries';
 import { getQuarter, QUARTERS, type Period, type Quarter } from './dates';
+import { compareText } from './text';
 
 /** A sent invoice or credit note without its lines and HTML. */
 export type VatOverviewInvoice = Pick<
@@ -31,7 +32,7 @@ export interface RateTotal {
   vatCents: number;
 }
 
-export interface ZeroRateTotal {
+interface ZeroRateTotal {
   reason: ZeroRateReason;
   /** `null` for revenue that is not declared. */
   box: ReturnBox | null;
@@ -49,7 +50,7 @@ export interface VatTotals {
   totalCents: number;
 }
 
-export interface QuarterTotals extends VatTotals {
+interface QuarterTotals extends VatTotals {
   quarter: Quarter;
 }
 
@@ -79,11 +80,7 @@ function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): 
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
-export function getRateTotal(invoice: VatOverviewInvoice, vatRate: VatRate): RateTotal {
+export function getRateTotal(invoice: Pick<Invoice, 'vatGroups'>, vatRate: VatRate): RateTotal {
   const group = invoice.vatGroups.find((candidate) => candidate.vatRate === vatRate);
   return { baseCents: group?.baseCents ?? 0, vatCents: group?.vatCents ?? 0 };
 }

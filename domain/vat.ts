@@ -3,7 +3,7 @@ import { VAT_RATES, type VatRate } from '@/types/records';
 
 import { divideRounded } from './money';
 
-export interface TaxableLine {
+interface TaxableLine {
   lineExclCents: number;
   vatRate: VatRate;
 }

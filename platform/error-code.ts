@@ -1,4 +1,4 @@
 /** Returns the `code` of an error from an Expo module, or `''` if it has none. */
-export function getErrorCode(error: unknown): string {
+export function getNativeErrorCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }

@@ -4,7 +4,7 @@ import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picke
 
 import type { LogoPicker, LogoPickResult } from '@/types/platform';
 
-import { getErrorCode } from './error-code';
+import { getNativeErrorCode } from './error-code';
 
 const JPEG_QUALITY = 0.9;
 /** Photo formats. Any other format may be transparent, and becomes a PNG. */
@@ -34,7 +34,7 @@ export const logoPicker: LogoPicker = {
       const asset = assets?.[0];
       return asset ? await scaleImage(asset, maxWidth) : { status: 'cancelled' };
     } catch (error) {
-      if (getErrorCode(error).includes('PERMISSION')) return { status: 'permissionDenied' };
+      if (getNativeErrorCode(error).includes('PERMISSION')) return { status: 'permissionDenied' };
       throw error;
     }
   },

@@ -2,7 +2,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { ShareSheet } from '@/types/platform';
 
-import { getErrorCode } from './error-code';
+import { getNativeErrorCode } from './error-code';
 
 export const shareSheet: ShareSheet = {
   async shareFile({ uri, name, mimeType }) {
@@ -11,7 +11,7 @@ export const shareSheet: ShareSheet = {
       await shareAsync(uri, { mimeType, dialogTitle: name });
     } catch (error) {
       // Android rejects a second call while the sheet is open, which is not a failure to the user.
-      if (getErrorCode(error) !== 'ERR_SHARING_IN_PROGRESS') throw error;
+      if (getNativeErrorCode(error) !== 'ERR_SHARING_IN_PROGRESS') throw error;
     }
   },
 };

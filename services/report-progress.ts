@@ -1,5 +1,8 @@
 import type { TaskOptions } from '@/types/task';
 
+/** How much of a file a task reads or writes between two calls of `reportProgress`. */
+export const PROGRESS_INTERVAL_BYTES = 256 * 1024;
+
 export class TaskCancelledError extends Error {}
 
 /** Lets React render and touches arrive in the middle of long work on the JavaScript thread. */

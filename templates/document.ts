@@ -2,7 +2,7 @@ import { DOCUMENT_STYLES } from './document-styles';
 import { Markup, markup, removeIndentation } from './markup';
 
 /** 210 mm in CSS pixels. A WebView scales a viewport of this width to fit its own. */
-export const PAGE_WIDTH_PIXELS = 794;
+const PAGE_WIDTH_PIXELS = 794;
 
 const CONTENT_SECURITY_POLICY = markup`default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:`;
 

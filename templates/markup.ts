@@ -6,7 +6,7 @@ export class Markup {
 }
 
 /** `false` and `null` render nothing, so that `condition && markup` works. */
-export type MarkupValue = Markup | string | number | false | null | MarkupValue[];
+type MarkupValue = Markup | string | number | false | null | MarkupValue[];
 
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',

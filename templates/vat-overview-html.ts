@@ -4,7 +4,7 @@ import type { ProfileSnapshot } from '@/types/invoice';
 
 import { formatDateRange } from './date-range';
 import { renderDocument, renderTextLines } from './document';
-import { NAVY } from './document-styles';
+import { ACCENT_COLOR } from './document-styles';
 import { markup } from './markup';
 import { renderIcpTotals, renderInvoices } from './vat-overview/invoice-tables';
 import { getPeriodLabel, getVatOverviewTitle } from './vat-overview/labels';
@@ -14,7 +14,7 @@ type Business = Pick<ProfileSnapshot, 'tradeName' | 'kvk' | 'vatId'>;
 
 const STYLES = `
   section{margin-top:9mm;page-break-inside:avoid}
-  section h2{color:${NAVY};page-break-after:avoid}
+  section h2{color:${ACCENT_COLOR};page-break-after:avoid}
   section .list{margin-top:1mm;font-size:8.5pt}
   .list td,.list th{padding:1.9mm 0 1.9mm 3.5mm}
   .list .label{width:100%;min-width:26mm}

@@ -146,7 +146,7 @@ export interface InvoiceContent extends VatBreakdown {
 }
 
 /** The part of a sent invoice that can still change. Each field merges on its own. */
-export interface InvoiceState {
+interface InvoiceState {
   paidOn: IsoDate | null;
   /** When `paidOn` was last set or cleared. The later value wins, together with its `paidOn`. */
   paidChangedAt: IsoTimestamp | null;

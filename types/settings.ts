@@ -1,7 +1,7 @@
 import type { AccountBinding, Session } from './account';
 import type { IsoTimestamp, Profile } from './records';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 /** Values that stay on this device: they are neither synced nor backed up. */
 export interface DeviceSettings {
@@ -30,6 +30,6 @@ export interface DeviceSettings {
   /** Invoices that had a conflict at their last check. Only these are checked on every commit. */
   conflictInvoiceIds: string[];
   dismissedNoticeIds: string[];
-  /** Set only inside the transaction that deletes all data, where it lifts the invoice lock. */
+  /** Set only inside the transaction that deletes all data, where it disables the delete trigger. */
   isDeletingAllData: boolean;
 }

@@ -23,5 +23,5 @@ export const RECORD_TYPES = [
   'timer',
 ] as const satisfies readonly RecordType[];
 
-/** A record with its type, as it travels in a sync batch or a backup. */
+/** A record with its type, as it is serialized in a sync batch or a backup. */
 export type TypedRecord = { [T in RecordType]: { type: T; record: RecordsByType[T] } }[RecordType];

@@ -16,7 +16,7 @@ test('a nested transaction rolls back with the outer one', async () => {
   expect(getSetting(database, 'theme')).toBe('system');
 });
 
-test('listeners hear of a nested transaction once', async () => {
+test('listeners are called once for a nested transaction', async () => {
   const { database } = await createTestDependencies();
   const listener = jest.fn();
   subscribeToCommits(database, listener);

@@ -1,4 +1,6 @@
-import { MAX_FILE_NAME_BYTES, sanitizeFileName } from '@/domain/file-name';
+import { sanitizeFileName } from '@/domain/file-name';
+
+const MAX_FILE_NAME_BYTES = 150;
 
 test.each([
   ['Factuur 2026-0007 Studio Noorderlicht.pdf', 'Factuur 2026-0007 Studio Noorderlicht.pdf'],

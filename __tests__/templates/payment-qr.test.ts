@@ -1,6 +1,7 @@
 import { encodeQR } from 'qr';
 
-import { buildEpcPayload, renderPaymentQr } from '@/templates/invoice/payment-qr';
+import { buildEpcPayload } from '@/templates/invoice/epc-payload';
+import { renderPaymentQr } from '@/templates/invoice/payment-qr';
 
 const transfer = {
   beneficiaryName: 'Zoë Advies',

@@ -1,11 +1,7 @@
-import {
-  AMERICAN_CLIENT,
-  BELGIAN_CLIENT,
-  buildSampleCreditNote,
-  buildSampleInvoice,
-  type SampleInvoiceFields,
-} from '@/dev/samples/builders';
-import { findMissingUblFields, getUblFieldLabel, renderInvoiceUbl } from '@/templates/ubl';
+import { AMERICAN_CLIENT, BELGIAN_CLIENT } from '@/dev/sample-data/records';
+import { buildSampleCreditNote, buildSampleInvoice, type SampleInvoiceFields } from '@/dev/samples/builders';
+import { renderInvoiceUbl } from '@/templates/invoice-ubl';
+import { findMissingUblFields, getUblFieldLabel } from '@/templates/ubl/missing-fields';
 
 const entries = [{ vatRate: 0 } as const];
 

@@ -1,9 +1,10 @@
-import { BELGIAN_CLIENT, buildSampleInvoice, toOverviewInvoice } from '@/dev/samples/builders';
+import { BELGIAN_CLIENT } from '@/dev/sample-data/records';
+import { buildSampleInvoice, toOverviewInvoice } from '@/dev/samples/builders';
 import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 import { inlineAssets } from '@/templates/inline-assets';
 import { renderInvoiceHtml } from '@/templates/invoice-html';
-import { renderInvoiceUbl } from '@/templates/ubl';
+import { renderInvoiceUbl } from '@/templates/invoice-ubl';
 import { renderVatOverviewHtml } from '@/templates/vat-overview-html';
 import type { InvoiceContent } from '@/types/invoice';
 import type { LineGrouping } from '@/types/records';

@@ -8,7 +8,7 @@ import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 import { inlineAssets, type DocumentAssets } from '@/templates/inline-assets';
 import { renderInvoiceHtml } from '@/templates/invoice-html';
-import { renderInvoiceUbl } from '@/templates/ubl';
+import { renderInvoiceUbl } from '@/templates/invoice-ubl';
 import { renderVatOverviewHtml } from '@/templates/vat-overview-html';
 import { buildVatOverviewWorkbook } from '@/templates/vat-overview-workbook';
 import type { Logo } from '@/types/records';

@@ -17,7 +17,7 @@ import {
 } from './format';
 import { parseBackupItem } from './parse-item';
 
-export interface DecodedItem {
+interface DecodedItem {
   item: BackupItem;
   /** The position in the file after this item. */
   endOffset: number;

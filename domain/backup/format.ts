@@ -30,7 +30,7 @@ export const trailerSchema = z.object({
 });
 export type BackupTrailer = z.infer<typeof trailerSchema>;
 
-export type BackupRefusal = 'foreign' | 'newerVersion' | 'tooLarge' | 'truncated' | 'damaged';
+type BackupRefusal = 'foreign' | 'newerVersion' | 'tooLarge' | 'truncated' | 'damaged';
 
 /** A file cannot be restored, or the device's data would give such a file. */
 export class BackupError extends Error {

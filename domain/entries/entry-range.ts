@@ -1,3 +1,4 @@
+import { compareText } from '@/domain/text';
 import {
   calculateRangeHundredths,
   calculateWorkedHundredths,
@@ -7,6 +8,8 @@ import {
 import type { TimeEntry } from '@/types/records';
 
 export type EntryRange = DatedRange & RangeWithBreak;
+
+type EntryStart = Pick<TimeEntry, 'date' | 'start'>;
 
 export interface ClockChange {
   clockHundredths: number;
@@ -37,4 +40,12 @@ export function findClockChange(range: EntryRange): ClockChange | null {
   const workedHundredths = calculateWorkedHundredths(range);
   if (clockHundredths === null || clockHundredths === workedHundredths) return null;
   return { clockHundredths, workedHundredths };
+}
+
+/** Orders by date, then by start time. Within a day, entries without a start time come last. */
+export function compareByStart(first: EntryStart, second: EntryStart): number {
+  return (
+    compareText(first.date, second.date) ||
+    compareText(first.start ?? '24:00', second.start ?? '24:00')
+  );
 }

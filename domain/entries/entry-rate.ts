@@ -1,7 +1,7 @@
 import type { Template } from '@/types/records';
 
 /** What an entry copies from its template. */
-export type EntryRate = Pick<Template, 'unit' | 'priceCents' | 'vatRate'>;
+type EntryRate = Pick<Template, 'unit' | 'priceCents' | 'vatRate'>;
 
 export function getRate({ unit, priceCents, vatRate }: EntryRate): EntryRate {
   return { unit, priceCents, vatRate };

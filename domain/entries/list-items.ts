@@ -9,7 +9,7 @@ export interface WeekItem extends EntryTotals {
   weekStart: IsoDate;
 }
 
-export interface EntryItem {
+interface EntryItem {
   type: 'entry';
   key: string;
   weekStart: IsoDate;

@@ -1,3 +1,4 @@
+import { HOME_COUNTRY } from '@/domain/countries';
 import { getYear } from '@/domain/dates';
 import { formatInvoiceNumber } from '@/domain/numbering';
 import { calculateVatBreakdown } from '@/domain/vat';
@@ -13,7 +14,7 @@ import type { Client } from '@/types/records';
 import { buildInvoiceLines } from './lines';
 import { getDefaultZeroRateReason } from './zero-rate-reason';
 
-export interface InvoiceSources {
+interface InvoiceSources {
   draft: InvoiceDraft;
   profile: ProfileSnapshot;
   client: Client;
@@ -45,7 +46,8 @@ export function buildInvoiceContent(sources: InvoiceSources): InvoiceContent {
   const zeroRateReason = lines.some((line) => line.vatRate === 0)
     ? (draft.zeroRateReason ?? getDefaultZeroRateReason(vatStatus, client, lines))
     : null;
-  const isDomesticReverseCharge = zeroRateReason === 'reverseCharge' && client.country === 'NL';
+  const isDomesticReverseCharge =
+    zeroRateReason === 'reverseCharge' && client.country === HOME_COUNTRY;
   const year = getYear(draft.invoiceDate);
   const sequence = draft.sequence ?? lastSequence + 1;
 

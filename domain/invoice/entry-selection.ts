@@ -1,3 +1,4 @@
+import { getMonthStart } from '@/domain/entries/calendar';
 import type { BillableEntry } from '@/types/entry';
 import type { ConceptEntry } from '@/types/invoice';
 import type { IsoDate, VatRate } from '@/types/records';
@@ -8,7 +9,7 @@ export interface EntrySelection {
   deselected: ConceptEntry[];
 }
 
-export interface EntryMonth {
+interface EntryMonth {
   firstDay: IsoDate;
   entryIds: string[];
 }
@@ -55,7 +56,7 @@ export function setEntryVatRate(
 export function groupEntriesByMonth(entries: BillableEntry[]): EntryMonth[] {
   const months: EntryMonth[] = [];
   for (const { id, date } of entries) {
-    const firstDay = `${date.slice(0, 7)}-01`;
+    const firstDay = getMonthStart(date);
     if (months[0]?.firstDay === firstDay) months[0].entryIds.push(id);
     else months.unshift({ firstDay, entryIds: [id] });
   }

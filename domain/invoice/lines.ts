@@ -1,3 +1,4 @@
+import { MAX_DESCRIPTION_LENGTH } from '@/domain/limits';
 import { calculateLineCents } from '@/domain/money';
 import type { BillableEntry } from '@/types/entry';
 import type { BilledEntry, InvoiceDraft, InvoiceLine, ManualLine } from '@/types/invoice';
@@ -83,4 +84,11 @@ export function buildInvoiceLines(sources: LineSources): InvoiceLine[] {
       : ratedEntries.map((entry) => buildEntryLine([entry], entry.description));
 
   return [...entryLines, ...draft.manualLines.map((line) => buildManualLine(line, vatStatus))];
+}
+
+export function copyAsManualLine(line: InvoiceLine, id: string): ManualLine {
+  const { date, quantityHundredths, unit, priceCents, vatRate } = line;
+  const fullTitle = [line.title, line.description].filter(Boolean).join(': ');
+  const title = fullTitle.length > MAX_DESCRIPTION_LENGTH ? line.description : fullTitle;
+  return { id, date, title, quantityHundredths, unit, priceCents, vatRate };
 }

@@ -1,3 +1,4 @@
+import { HOME_COUNTRY } from '@/domain/countries';
 import type { ClientSnapshot, ProfileSnapshot, ZeroRateReason } from '@/types/invoice';
 
 // Both lists are in the order of their form, so that the first missing field is the topmost.
@@ -25,9 +26,9 @@ export function findMissingClientFields(
     name: true,
     street: true,
     // Not every country has postcodes.
-    postcode: client.country === 'NL',
+    postcode: client.country === HOME_COUNTRY,
     city: true,
-    kvk: isEInvoice && client.country === 'NL',
+    kvk: isEInvoice && client.country === HOME_COUNTRY,
     vatId: zeroRateReason === 'reverseCharge',
   };
   return CLIENT_FIELDS.filter((field) => !client[field] && isRequired[field]);

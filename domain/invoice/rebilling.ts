@@ -1,15 +1,8 @@
 import type { BillableEntry } from '@/types/entry';
-import type {
-  ConceptEntry,
-  InvoiceContent,
-  InvoiceDraft,
-  InvoiceLine,
-  ManualLine,
-  ZeroRateReason,
-} from '@/types/invoice';
+import type { ConceptEntry, InvoiceContent, InvoiceDraft, ZeroRateReason } from '@/types/invoice';
 import type { Client } from '@/types/records';
 
-import { getChargeableVatRate } from './lines';
+import { copyAsManualLine, getChargeableVatRate } from './lines';
 import { getDefaultZeroRateReason } from './zero-rate-reason';
 
 interface RebillingSources {
@@ -19,11 +12,6 @@ interface RebillingSources {
   /** A new draft for the client, dated today. */
   defaultDraft: InvoiceDraft;
   createId: () => string;
-}
-
-function buildManualLine(line: InvoiceLine, id: string): ManualLine {
-  const { date, title, quantityHundredths, unit, priceCents, vatRate } = line;
-  return { id, date, title, quantityHundredths, unit, priceCents, vatRate };
 }
 
 /** A rate that was chosen on the line is kept. Any other follows the entry, which may be corrected. */
@@ -65,6 +53,6 @@ export function buildRebillingDraft(sources: RebillingSources): InvoiceDraft {
     entries: buildConceptEntries(invoice, openEntries),
     manualLines: invoice.lines
       .filter((line) => line.entries.length === 0)
-      .map((line) => buildManualLine(line, createId())),
+      .map((line) => copyAsManualLine(line, createId())),
   };
 }

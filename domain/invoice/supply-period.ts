@@ -1,11 +1,8 @@
+import type { Period } from '@/domain/dates';
 import type { InvoiceLine } from '@/types/invoice';
-import type { IsoDate } from '@/types/records';
 
 /** Returns the first and last day of supply. `lines` must not be empty. */
-export function getSupplyPeriod(lines: Pick<InvoiceLine, 'date' | 'endDate'>[]): {
-  from: IsoDate;
-  to: IsoDate;
-} {
+export function getSupplyPeriod(lines: Pick<InvoiceLine, 'date' | 'endDate'>[]): Period {
   const dates = lines.flatMap((line) => [line.date, line.endDate]).sort();
   const from = dates[0];
   const to = dates[dates.length - 1];

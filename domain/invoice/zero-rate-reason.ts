@@ -1,11 +1,12 @@
-import { isEuCountry } from '@/domain/countries';
+import { HOME_COUNTRY, isEuCountry } from '@/domain/countries';
+import type { VatClient } from '@/domain/default-vat-rate';
 import type { InvoiceLine, ZeroRateReason } from '@/types/invoice';
-import type { Client, VatStatus } from '@/types/records';
+import type { VatStatus } from '@/types/records';
 
 /** Returns why the 0% lines among `lines` carry no VAT, unless the user chooses otherwise. */
 export function getDefaultZeroRateReason(
   vatStatus: VatStatus,
-  client: Pick<Client, 'country' | 'vatId' | 'isVatExempt'>,
+  client: VatClient,
   lines: Pick<InvoiceLine, 'vatRate'>[],
 ): ZeroRateReason {
   if (vatStatus === 'smallBusiness') return 'smallBusiness';
@@ -13,6 +14,6 @@ export function getDefaultZeroRateReason(
   if (!isEuCountry(client.country)) return 'outsideEu';
 
   const isEveryLineZeroRated = lines.every((line) => line.vatRate === 0);
-  if (client.vatId && (isEveryLineZeroRated || client.country !== 'NL')) return 'reverseCharge';
-  return 'zeroRate';
+  const isAbroad = client.country !== HOME_COUNTRY;
+  return client.vatId && (isEveryLineZeroRated || isAbroad) ? 'reverseCharge' : 'zeroRate';
 }

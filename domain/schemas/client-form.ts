@@ -3,16 +3,12 @@ import { z } from 'zod';
 import { MAX_PAYMENT_TERM_DAYS } from '@/domain/limits';
 import { type Client, type DeletableRecord, LINE_GROUPINGS } from '@/types/records';
 
+import { createAddressFields, toAddressFormValues } from './address-fields';
 import { optionalEmailField } from './email';
 import { createDependentSchema, createField, nameField, shortTextField } from './fields';
-import {
-  createAddressFields,
-  createClientVatIdField,
-  kvkField,
-  toAddressFormValues,
-} from './identifier-fields';
+import { createClientVatIdField, kvkField } from './identifier-fields';
 
-export const DEFAULT_PAYMENT_TERM_DAYS = 14;
+const DEFAULT_PAYMENT_TERM_DAYS = 14;
 
 export type ClientFormOutput = Omit<
   Client,

@@ -15,7 +15,7 @@ function parseEmail(text: string, refuse: Refuse): string {
   return addressSchema.safeParse(email).success ? email : refuse('validation.emailInvalid');
 }
 
-export const emailField = createField((text, refuse) =>
+const emailField = createField((text, refuse) =>
   text === '' ? refuse('validation.emailRequired') : parseEmail(text, refuse),
 );
 
@@ -26,7 +26,3 @@ export const optionalEmailField = createField((text, refuse) =>
 export const emailFormSchema = z.object({ email: emailField });
 
 export type EmailFormValues = z.input<typeof emailFormSchema>;
-
-export function toEmailFormValues(record?: { email: string } | null): EmailFormValues {
-  return { email: record?.email ?? '' };
-}

@@ -1,15 +1,13 @@
 /** Each field accepts empty text: sending an invoice checks what is missing. */
-import { HOME_COUNTRY, isCountryCode, isEuCountry } from '@/domain/countries';
+import { HOME_COUNTRY, isEuCountry } from '@/domain/countries';
 import {
   compactIdentifier,
   getVatIdPrefix,
   hasVatIdFormat,
   parseIban,
   parseKvk,
-  parsePostcode,
   parseVatId,
 } from '@/domain/identifiers';
-import type { Address } from '@/types/records';
 
 import { createField, type Field, shortTextField } from './fields';
 
@@ -56,31 +54,4 @@ export function createClientVatIdField(country: string): Field<string> {
     if (!vatId.startsWith(getVatIdPrefix(country))) return refuse('validation.vatIdOtherCountry');
     return parseVatId(vatId) ?? refuse('validation.vatIdChecksum');
   });
-}
-
-const dutchPostcodeField = createField((text, refuse) =>
-  text === '' ? '' : (parsePostcode(text) ?? refuse('validation.postcodeInvalid')),
-);
-
-const countryField = createField((code, refuse) =>
-  isCountryCode(code) ? code : refuse('validation.countryRequired'),
-);
-
-/** A foreign postcode is free text. */
-export function createAddressFields(country: string): Record<keyof Address, Field<string>> {
-  return {
-    street: shortTextField,
-    postcode: country === HOME_COUNTRY ? dutchPostcodeField : shortTextField,
-    city: shortTextField,
-    country: countryField,
-  };
-}
-
-export function toAddressFormValues(address?: Address | null): Address {
-  return {
-    street: address?.street ?? '',
-    postcode: address?.postcode ?? '',
-    city: address?.city ?? '',
-    country: address?.country ?? HOME_COUNTRY,
-  };
 }

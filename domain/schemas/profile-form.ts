@@ -4,15 +4,10 @@ import { formatIban } from '@/domain/identifiers';
 import { formatEuroInput } from '@/domain/money';
 import { type Profile, type SyncedRecord, VAT_STATUSES } from '@/types/records';
 
+import { createAddressFields, toAddressFormValues } from './address-fields';
 import { optionalEmailField } from './email';
 import { createDependentSchema, shortTextField } from './fields';
-import {
-  createAddressFields,
-  dutchVatIdField,
-  ibanField,
-  kvkField,
-  toAddressFormValues,
-} from './identifier-fields';
+import { dutchVatIdField, ibanField, kvkField } from './identifier-fields';
 import { optionalPriceField } from './number-fields';
 
 export type ProfileFormOutput = Omit<Profile, keyof SyncedRecord | 'logoHash'>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useDialog } from '@/hooks/use-dialog';
 import { shareInvoiceUbl } from '@/services/invoices/invoice-ubl';
-import { getUblFieldLabel, type UblField } from '@/templates/ubl';
+import { getUblFieldLabel, type UblField } from '@/templates/ubl/missing-fields';
 import type { Invoice } from '@/types/invoice';
 
 import { useAttemptShare } from './use-attempt-share';

@@ -26,7 +26,7 @@ function hasEqualContent(left: Profile, right: Profile): boolean {
 }
 
 /** Opens the profile choice if the first pull brings a profile that differs from the device's. */
-export function holdAccountProfile(database: Database, accountProfile: Profile): void {
+export function detectProfileConflict(database: Database, accountProfile: Profile): void {
   const deviceProfile = getProfile(database);
   const isConflict = deviceProfile && !hasEqualContent(deviceProfile, accountProfile);
   setSetting(database, 'accountProfile', isConflict ? accountProfile : null);

@@ -3,7 +3,7 @@ import { encodeBackup } from '@/domain/backup/encode';
 import { BACKUP_MIME_TYPE } from '@/domain/backup/format';
 import { formatDate, getToday } from '@/domain/dates';
 import { t } from '@/locales/i18n';
-import { reportProgress } from '@/services/report-progress';
+import { PROGRESS_INTERVAL_BYTES, reportProgress } from '@/services/report-progress';
 import { saveSetting } from '@/services/save-setting';
 import type { Dependencies } from '@/types/dependencies';
 import type { ExportFile } from '@/types/platform';
@@ -13,7 +13,6 @@ import { countDeviceRecords, iterateDeviceItems } from './device-items';
 
 type BackupContext = Pick<Dependencies, 'database' | 'clock' | 'files'>;
 
-const PROGRESS_INTERVAL_BYTES = 256 * 1024;
 const MAX_RESTART_COUNT = 2;
 
 /**

@@ -2,7 +2,7 @@ import { isNumberTaken } from '@/db/invoices';
 import { getUpdatedAtById } from '@/db/records';
 import { decodeBackupItems, readBackupHeader } from '@/domain/backup/decode';
 import type { BackupItem } from '@/domain/backup/format';
-import { reportProgress } from '@/services/report-progress';
+import { PROGRESS_INTERVAL_BYTES, reportProgress } from '@/services/report-progress';
 import type { Database } from '@/types/database';
 import type { Invoice } from '@/types/invoice';
 import type { PickedFile } from '@/types/platform';
@@ -18,8 +18,6 @@ export interface BackupSummary {
   /** The numbers that a different invoice on this device has too. */
   duplicateNumbers: string[];
 }
-
-const PROGRESS_INTERVAL_BYTES = 256 * 1024;
 
 function isDuplicateNumber(database: Database, { id, year, sequence }: Invoice): boolean {
   return (

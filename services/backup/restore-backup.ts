@@ -1,13 +1,15 @@
 import { getConcept } from '@/db/concepts';
 import { raiseCounter } from '@/db/counters';
+import { listInvoicedEntryIds } from '@/db/entries';
+import { listEntryIdsOfOtherConcepts } from '@/db/entry-links';
 import { storeLogo } from '@/db/logos';
 import { enqueueChanges } from '@/db/pending-changes';
-import { getRecord, getUpdatedAtById, storeRecords } from '@/db/records';
-import { listEntryIdsOfOtherConcepts, listInvoicedEntryIds } from '@/db/restore';
+import { getUpdatedAtById, storeRecords } from '@/db/records';
 import { setSetting } from '@/db/settings';
 import { runStepwiseTransaction } from '@/db/transaction';
 import { decodeBackupItems, readBackupHeader } from '@/domain/backup/decode';
-import { reportProgress } from '@/services/report-progress';
+import { getRunningTimer } from '@/services/entries/timer';
+import { PROGRESS_INTERVAL_BYTES, reportProgress } from '@/services/report-progress';
 import { saveRecords, updateRecord } from '@/services/save-records';
 import type { Database } from '@/types/database';
 import type { WriteContext } from '@/types/dependencies';
@@ -22,8 +24,6 @@ interface Batch {
   type: RecordType;
   records: AnyRecord[];
 }
-
-const BATCH_BYTES = 256 * 1024;
 
 function listIds(records: AnyRecord[]): string[] {
   return records.map((record) => record.id);
@@ -41,7 +41,7 @@ function listProtectedIds(database: Database, type: RecordType, ids: string[]): 
     case 'entry':
       return listInvoicedEntryIds(database, ids);
     case 'timer':
-      return getRecord(database, 'timer', TIMER_ID)?.startedAt ? [TIMER_ID] : [];
+      return getRunningTimer(database) ? [TIMER_ID] : [];
     default:
       return [];
   }
@@ -96,7 +96,7 @@ function* restoreItems(context: WriteContext, file: PickedFile): Generator<numbe
       storeLogo(database, item.record);
       yield endOffset / file.byteCount;
     } else {
-      if (item.type !== batch.type || endOffset - batchOffset > BATCH_BYTES) {
+      if (item.type !== batch.type || endOffset - batchOffset > PROGRESS_INTERVAL_BYTES) {
         restoreBatch(context, batch);
         batch = { type: item.type, records: [] };
         batchOffset = endOffset;

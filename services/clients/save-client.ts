@@ -1,5 +1,5 @@
-import { listUninvoicedEntries } from '@/db/client-usage';
 import { getClient } from '@/db/clients';
+import { listUninvoicedEntries } from '@/db/entries';
 import { getRecord } from '@/db/records';
 import { listTemplates } from '@/db/templates';
 import { runTransaction } from '@/db/transaction';
@@ -28,11 +28,13 @@ export function listRepricedEntries(database: Database, edit: TemplateEdit): Tim
   const template = getRecord(database, 'template', edit.id);
   if (!template || edit.deleted) return [];
 
+  const isPriceEdited = edit.priceCents !== template.priceCents;
+  const isVatRateEdited = edit.vatRate !== template.vatRate;
   return listUninvoicedEntries(database, template.clientId)
     .filter((entry) => entry.templateId === edit.id && entry.unit === edit.unit)
     .flatMap((entry) => {
-      const { priceCents } = edit.priceCents === template.priceCents ? entry : edit;
-      const { vatRate } = edit.vatRate === template.vatRate ? entry : edit;
+      const priceCents = isPriceEdited ? edit.priceCents : entry.priceCents;
+      const vatRate = isVatRateEdited ? edit.vatRate : entry.vatRate;
       const isChanged = priceCents !== entry.priceCents || vatRate !== entry.vatRate;
       return isChanged ? [{ ...entry, priceCents, vatRate }] : [];
     });

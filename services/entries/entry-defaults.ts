@@ -15,7 +15,7 @@ import { getDefaultOption } from './template-options';
 /** Bounds the search for a template's last entry, which has no index of its own. */
 const TEMPLATE_HISTORY_DAY_COUNT = 366;
 
-export type EntryTimes = Pick<EntryFormValues, 'mode' | 'start' | 'end' | 'breakMinutes'>;
+type EntryTimes = Pick<EntryFormValues, 'mode' | 'start' | 'end' | 'breakMinutes'>;
 
 export interface NewEntryRequest {
   clientId?: string | null;

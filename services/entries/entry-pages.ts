@@ -13,12 +13,12 @@ const MIN_PAGE_SIZE = 40;
 const MAX_REFRESH_SIZE = 400;
 
 /** A period of whole ISO weeks, so that no subtotal is partial. */
-export interface EntryPage extends Period {
+interface EntryPage extends Period {
   items: EntryListItem[];
 }
 
 /** The pages that were loaded so far, latest first, each with the revision it was read at. */
-export interface LoadedPages {
+interface LoadedPages {
   clientId: string | null;
   pages: (EntryPage & { revision: DatabaseRevision })[];
 }

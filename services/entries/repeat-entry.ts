@@ -23,7 +23,7 @@ export interface Repetition {
   quantityHundredths: number;
 }
 
-export interface RepeatResult {
+interface RepeatResult {
   ids: string[];
   hasOverlap: boolean;
 }

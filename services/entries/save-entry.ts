@@ -13,7 +13,7 @@ import { clearTimer } from './timer';
 /** `invoiced` means that nothing was written. */
 export type EntryWriteResult = 'written' | 'invoiced';
 
-export interface SaveEntryRequest {
+interface SaveEntryRequest {
   id: string;
   fields: EntryFormOutput;
   /** The start of the timer that this entry records. Saving clears that timer. */

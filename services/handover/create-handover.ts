@@ -1,5 +1,5 @@
 import { getInvoice } from '@/db/invoices';
-import { listEntriesInPeriod } from '@/db/period-entries';
+import { listExportedEntries } from '@/db/period-entries';
 import type { Period } from '@/domain/dates';
 import type { VatOverview } from '@/domain/vat-overview';
 import { t } from '@/locales/i18n';
@@ -13,8 +13,9 @@ import {
   getVatOverviewFileName,
 } from '@/templates/file-names';
 import { buildHoursWorkbook } from '@/templates/hours-workbook';
+import { renderInvoiceUbl } from '@/templates/invoice-ubl';
 import { getInvoiceTitle } from '@/templates/invoice/title';
-import { findMissingUblFields, getUblFieldLabel, renderInvoiceUbl } from '@/templates/ubl';
+import { findMissingUblFields, getUblFieldLabel } from '@/templates/ubl/missing-fields';
 import { buildVatOverviewWorkbook } from '@/templates/vat-overview-workbook';
 import { getPeriodLabel } from '@/templates/vat-overview/labels';
 import type { Dependencies } from '@/types/dependencies';
@@ -37,8 +38,8 @@ export interface Handover {
   omissions: Omission[];
 }
 
-/** Reads a printed file and deletes it, so that the cache holds one PDF at a time. */
-async function takeBytes(files: FileStore, file: ExportFile): Promise<Uint8Array> {
+/** Deleting at once keeps one PDF at a time in the cache. */
+async function readAndDeleteFile(files: FileStore, file: ExportFile): Promise<Uint8Array> {
   try {
     return await files.readBytes(file);
   } finally {
@@ -51,11 +52,11 @@ async function addSummaries(
   zip: ZipWriter,
   overview: VatOverview,
 ): Promise<void> {
-  const hoursRows = listEntriesInPeriod(context.database, overview.period);
+  const hoursRows = listExportedEntries(context.database, overview.period);
   zip.addBinary(getHoursFileName(overview), buildHoursWorkbook(hoursRows));
   zip.addBinary(getVatOverviewFileName(overview, 'xlsx'), buildVatOverviewWorkbook(overview));
   const pdf = await printVatOverview(context, overview);
-  zip.addBinary(pdf.name, await takeBytes(context.files, pdf));
+  zip.addBinary(pdf.name, await readAndDeleteFile(context.files, pdf));
 }
 
 async function addPdf(
@@ -65,7 +66,10 @@ async function addPdf(
 ): Promise<Omission[]> {
   try {
     const pdf = await printInvoice(context, invoice);
-    zip.addBinary(`${t('handover.pdfDirectory')}/${pdf.name}`, await takeBytes(context.files, pdf));
+    zip.addBinary(
+      `${t('handover.pdfDirectory')}/${pdf.name}`,
+      await readAndDeleteFile(context.files, pdf),
+    );
     return [];
   } catch (error) {
     if (!(error instanceof MissingLogoError)) throw error;

@@ -1,5 +1,5 @@
 import { getConcept, getReplacingInvoiceId, listConcepts } from '@/db/concepts';
-import { compareChronologically, listOpenEntries, listUnbilledEntries } from '@/db/entries';
+import { compareChronologically, listOpenEntries, listBillableEntries } from '@/db/entries';
 import { getInvoice } from '@/db/invoices';
 import { saveRecords, updateRecord } from '@/services/save-records';
 import type { Database } from '@/types/database';
@@ -13,7 +13,7 @@ function listReservedEntries(
   concept: Concept | undefined,
 ): BillableEntry[] {
   const entryIds = concept?.entries.map((entry) => entry.entryId) ?? [];
-  return listUnbilledEntries(database, clientId, entryIds);
+  return listBillableEntries(database, clientId, entryIds);
 }
 
 /** Returns the client's open entries and those that `conceptId` reserves, oldest first. */

@@ -1,6 +1,6 @@
+import { getLastInvoicedClientId, listClientIdsByEntryCount } from '@/db/client-usage';
 import { getClient, listClients } from '@/db/clients';
 import { getConcept } from '@/db/concepts';
-import { getLastInvoicedClientId, listClientIdsByEntryCount } from '@/db/invoice-suggestions';
 import { toDraft } from '@/domain/invoice/draft-edits';
 import { createDraft } from '@/services/invoices/create-draft';
 import type { Database } from '@/types/database';
@@ -16,7 +16,9 @@ export function suggestClient(database: Database, preferredId?: string): Client 
     ...listClientIdsByEntryCount(database, 'open'),
     ...listClientIdsByEntryCount(database, 'concept'),
   ];
-  const [rankedClient] = rankedIds.flatMap((id) => clients.filter((client) => client.id === id));
+  const rankedClient = rankedIds
+    .map((id) => clients.find((client) => client.id === id))
+    .find((client) => client !== undefined);
   if (rankedClient) return rankedClient;
 
   const lastInvoicedId = getLastInvoicedClientId(database);

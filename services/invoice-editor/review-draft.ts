@@ -1,6 +1,6 @@
+import { getLastInvoicedClientId } from '@/db/client-usage';
 import { getClient } from '@/db/clients';
 import { getLastSequence } from '@/db/counters';
-import { getLastInvoicedClientId } from '@/db/invoice-suggestions';
 import { getPreviousInvoice } from '@/db/invoices';
 import { getRecord } from '@/db/records';
 import { getDefaultVatRate } from '@/domain/default-vat-rate';

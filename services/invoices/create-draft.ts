@@ -4,7 +4,7 @@ import type { Database } from '@/types/database';
 import type { InvoiceDraft } from '@/types/invoice';
 import type { Client, IsoDate } from '@/types/records';
 
-/** Returns a draft dated `today` with all of the client's open entries ticked. */
+/** Returns a draft dated `today` with all of the client's open entries selected. */
 export function createDraft(database: Database, client: Client, today: IsoDate): InvoiceDraft {
   return {
     clientId: client.id,

@@ -1,6 +1,6 @@
 import { getClient } from '@/db/clients';
 import { getInvoice, type InvoiceSummary, listCreditNotes } from '@/db/invoices';
-import { listLogoHashes } from '@/db/logos';
+import { hasLogo } from '@/db/logos';
 import { getInvoiceStatus, type InvoiceStatus } from '@/domain/invoice/status';
 import type { Database } from '@/types/database';
 import type { Invoice } from '@/types/invoice';
@@ -29,6 +29,6 @@ export function getInvoiceDetails(
     status: getInvoiceStatus({ ...invoice, isCredited: creditNotes.length > 0 }, today),
     creditNotes,
     clientEmail: getClient(database, invoice.clientId)?.email || invoice.clientSnapshot.email,
-    isLogoMissing: !!invoice.logoHash && !listLogoHashes(database).includes(invoice.logoHash),
+    isLogoMissing: !!invoice.logoHash && !hasLogo(database, invoice.logoHash),
   };
 }

@@ -1,10 +1,9 @@
 import { getClient } from '@/db/clients';
 import { listConcepts } from '@/db/concepts';
-import { listUnbilledEntries } from '@/db/entries';
+import { listBillableEntries } from '@/db/entries';
 import { countInvoicesByYear, getOutstandingSummary, listInvoicePage } from '@/db/invoice-list';
-import { getProfile } from '@/db/profile';
+import { getProfileOrEmpty } from '@/db/profile';
 import { getToday, getYear } from '@/domain/dates';
-import { EMPTY_PROFILE } from '@/domain/empty-profile';
 import { buildInvoiceContent } from '@/domain/invoice/content';
 import type { Database } from '@/types/database';
 import type { Concept, ProfileSnapshot } from '@/types/invoice';
@@ -26,7 +25,7 @@ function buildListedConcept(
 ): ListedConcept {
   const client = getClient(database, concept.clientId);
   const entryIds = concept.entries.map((entry) => entry.entryId);
-  const entries = listUnbilledEntries(database, concept.clientId, entryIds);
+  const entries = listBillableEntries(database, concept.clientId, entryIds);
   // A row shows neither number nor logo, and looking them up would triple its queries.
   const content =
     client &&
@@ -53,7 +52,7 @@ export function getInvoiceList(
   { filter, now, loadedCount = 0 }: InvoiceListRequest,
 ): InvoiceList {
   const concepts = listConcepts(database);
-  const profile = getProfile(database) ?? EMPTY_PROFILE;
+  const profile = getProfileOrEmpty(database);
   const allYearCounts = countInvoicesByYear(database, 'all');
   const years = new Set([
     ...allYearCounts.map(({ year }) => year),

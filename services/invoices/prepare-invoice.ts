@@ -1,10 +1,9 @@
 import { getClient } from '@/db/clients';
 import { getLastSequence } from '@/db/counters';
-import { listUnbilledEntries } from '@/db/entries';
+import { listBillableEntries } from '@/db/entries';
 import { isNumberTaken } from '@/db/invoices';
-import { getProfile } from '@/db/profile';
+import { getProfileOrEmpty } from '@/db/profile';
 import { getYear } from '@/domain/dates';
-import { EMPTY_PROFILE } from '@/domain/empty-profile';
 import { buildInvoiceContent } from '@/domain/invoice/content';
 import { findInvoiceProblems, type InvoiceProblem } from '@/domain/invoice/problems';
 import { getActiveLogoHash } from '@/services/pro/pro-status';
@@ -31,7 +30,7 @@ export function prepareInvoiceFromEntries(
 
   const content = buildInvoiceContent({
     draft,
-    profile: getProfile(database) ?? EMPTY_PROFILE,
+    profile: getProfileOrEmpty(database),
     client,
     entries,
     lastSequence: getLastSequence(database, getYear(draft.invoiceDate)),
@@ -54,6 +53,6 @@ export function prepareInvoice(
   now: Date,
 ): PreparedInvoice | undefined {
   const entryIds = draft.entries.map((entry) => entry.entryId);
-  const entries = listUnbilledEntries(database, draft.clientId, entryIds);
+  const entries = listBillableEntries(database, draft.clientId, entryIds);
   return prepareInvoiceFromEntries(database, draft, entries, now);
 }

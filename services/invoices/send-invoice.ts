@@ -10,7 +10,7 @@ import type { InvoiceContent, InvoiceDraft } from '@/types/invoice';
 import { issueInvoice } from './issue-invoice';
 import { prepareInvoice } from './prepare-invoice';
 
-export interface SendRequest {
+interface SendRequest {
   /** The new invoice's id. The caller creates it once, so that a repeated request sends once. */
   invoiceId: string;
   draft: InvoiceDraft;
@@ -27,7 +27,7 @@ export type SendResult =
   /** The number, entries or parties changed since the preview, so the user must look again. */
   | { status: 'changed'; content: InvoiceContent };
 
-function rememberExemption(context: WriteContext, draft: InvoiceDraft): void {
+function saveClientExemption(context: WriteContext, draft: InvoiceDraft): void {
   if (draft.zeroRateReason === null) return;
   const isVatExempt = draft.zeroRateReason === 'exempt';
   if (getClient(context.database, draft.clientId)?.isVatExempt !== isVatExempt) {
@@ -35,7 +35,7 @@ function rememberExemption(context: WriteContext, draft: InvoiceDraft): void {
   }
 }
 
-/** Reserves the number, stores the invoice and retires its concept, all or nothing. */
+/** Reserves the number, stores the invoice and deletes its concept, all or nothing. */
 export function sendInvoice(context: WriteContext, request: SendRequest): SendResult {
   const { database, clock } = context;
   const { invoiceId, draft, conceptId, previewedContent } = request;
@@ -58,7 +58,7 @@ export function sendInvoice(context: WriteContext, request: SendRequest): SendRe
       updateRecord(context, 'concept', conceptId, { deleted: true });
     }
     issueInvoice(context, content, { id: invoiceId, sourceConceptId: conceptId });
-    if (content.zeroRateReason) rememberExemption(context, draft);
+    if (content.zeroRateReason) saveClientExemption(context, draft);
     return { status: 'sent', invoiceId };
   });
 }

@@ -1,9 +1,8 @@
 import { byteLength } from 'base64-js';
 
-import { deleteLogo, getLogo, storeLogo } from '@/db/logos';
+import { deleteLogo, getLogo, listUsedLogoHashes, storeLogo } from '@/db/logos';
 import { getProfile } from '@/db/profile';
 import { getSetting, setSetting } from '@/db/settings';
-import { listUsedLogoHashes } from '@/db/sync-queries';
 import { runTransaction } from '@/db/transaction';
 import { MAX_LOGO_BYTES, MAX_LOGO_WIDTH_PIXELS } from '@/domain/limits';
 import { calculateLogoHash } from '@/domain/logo-hash';
@@ -16,7 +15,7 @@ export type LogoState =
   /** `downloading`: the profile names a logo whose file has not arrived by sync. */
   { status: 'noProfile' | 'none' | 'downloading' } | { status: 'present'; logo: Logo };
 
-export type LogoChoiceResult = 'saved' | 'cancelled' | 'permissionDenied' | 'tooLarge';
+type LogoChoiceResult = 'saved' | 'cancelled' | 'permissionDenied' | 'tooLarge';
 
 export function getLogoState(database: Database): LogoState {
   const profile = getProfile(database);

@@ -48,7 +48,7 @@ export class ProEngine {
     };
   }
 
-  /** Call it on foreground: timers stand still in the background, so Pro may have ended. */
+  /** Call it on foreground: timers are suspended in the background, so Pro may have ended. */
   recheck(): void {
     deferWhileBusy(this.context.database, () => {
       // Open queries compare the end of Pro with the clock only when they rerun.

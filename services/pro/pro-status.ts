@@ -1,4 +1,4 @@
-import { listLogoHashes } from '@/db/logos';
+import { hasLogo } from '@/db/logos';
 import { getProfile } from '@/db/profile';
 import { getSetting } from '@/db/settings';
 import { saveSetting } from '@/services/save-setting';
@@ -16,10 +16,6 @@ export function getProUntil(database: Database): IsoTimestamp | null {
 
 export function isInFuture(timestamp: IsoTimestamp | null, now: Date): boolean {
   return timestamp !== null && Date.parse(timestamp) > now.getTime();
-}
-
-export function isProActive(database: Database, now: Date): boolean {
-  return isInFuture(getProUntil(database), now);
 }
 
 export function getProStatus(database: Database, now: Date): ProStatus {
@@ -46,6 +42,6 @@ export function saveStoreProUntil(
 /** Returns the logo for a new document: none without Pro, or while its file is still syncing. */
 export function getActiveLogoHash(database: Database, now: Date): string | null {
   const logoHash = getProfile(database)?.logoHash;
-  if (!logoHash || !isProActive(database, now)) return null;
-  return listLogoHashes(database).includes(logoHash) ? logoHash : null;
+  if (!logoHash || !getProStatus(database, now).isPro) return null;
+  return hasLogo(database, logoHash) ? logoHash : null;
 }

@@ -1,6 +1,6 @@
-import { listUninvoicedEntries } from '@/db/client-usage';
 import { listClients } from '@/db/clients';
 import { listConcepts } from '@/db/concepts';
+import { listUninvoicedEntries } from '@/db/entries';
 import { listTemplates } from '@/db/templates';
 import { isRateOutdated, rerateDraft, rerateRecord } from '@/domain/invoice/rerating';
 import type { Database } from '@/types/database';
@@ -8,7 +8,7 @@ import type { Concept } from '@/types/invoice';
 import type { Client, Template, TimeEntry, VatRate, VatStatus } from '@/types/records';
 
 /** The records whose VAT rates do not fit a VAT status, with the rates that do. */
-export interface ReratedRecords {
+interface ReratedRecords {
   templates: Template[];
   entries: TimeEntry[];
   concepts: Concept[];

@@ -1,7 +1,6 @@
 import { listConcepts } from '@/db/concepts';
-import { getProfile } from '@/db/profile';
+import { getProfileOrEmpty } from '@/db/profile';
 import { runTransaction } from '@/db/transaction';
-import { EMPTY_PROFILE } from '@/domain/empty-profile';
 import { hasStaleZeroRateReason, type VatStatusChange } from '@/domain/invoice/rerating';
 import type { ProfileFormOutput } from '@/domain/schemas/profile-form';
 import { saveRecords } from '@/services/save-records';
@@ -38,7 +37,7 @@ export function saveProfile(
   const { database } = context;
 
   runTransaction(database, () => {
-    const previousProfile = getProfile(database) ?? EMPTY_PROFILE;
+    const previousProfile = getProfileOrEmpty(database);
     saveRecords(context, 'profile', [{ ...previousProfile, ...fields }]);
     saveSetting(database, 'hasSeenOnboarding', true);
 

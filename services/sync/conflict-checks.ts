@@ -1,6 +1,8 @@
+import { listBillingInvoiceIds } from '@/db/entry-links';
+import { listCreditNoteIds } from '@/db/invoices';
 import { getSetting, setSetting } from '@/db/settings';
-import { listBillingInvoiceIds, listCreditNoteIds } from '@/db/sync-queries';
 import { assertSessionActive, writeInSession } from '@/services/account/session';
+import { yieldToUi } from '@/services/report-progress';
 import type { Database } from '@/types/database';
 import type { TypedRecord } from '@/types/sync-record';
 
@@ -28,7 +30,7 @@ export function scheduleConflictChecks(database: Database, typedRecords: TypedRe
 }
 
 /** An invoice that was credited twice stays listed: its correction is a concept that can be deleted. */
-function needsWatching(database: Database, invoiceId: string, dismissedIds: string[]): boolean {
+function hasOpenConflict(database: Database, invoiceId: string, dismissedIds: string[]): boolean {
   return (
     listCreditNoteIds(database, invoiceId).length > 1 ||
     findInvoiceConflicts(database, invoiceId).some((notice) => !dismissedIds.includes(notice.id))
@@ -45,10 +47,10 @@ export async function runConflictChecks(run: SyncRun): Promise<void> {
   const invoiceIds = [...new Set([...getSetting(database, 'conflictInvoiceIds'), ...uncheckedIds])];
   const conflictIds: string[] = [];
   for (let offset = 0; offset < invoiceIds.length; offset += CHECK_SLICE_SIZE) {
-    if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (offset > 0) await yieldToUi();
     assertSessionActive(run);
     const slice = invoiceIds.slice(offset, offset + CHECK_SLICE_SIZE);
-    conflictIds.push(...slice.filter((id) => needsWatching(database, id, dismissedIds)));
+    conflictIds.push(...slice.filter((id) => hasOpenConflict(database, id, dismissedIds)));
   }
 
   writeInSession(run, () => {

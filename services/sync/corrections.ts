@@ -1,6 +1,7 @@
 import { getClient } from '@/db/clients';
 import { addDays, getToday } from '@/domain/dates';
-import { copyAsManualLine, getCorrectionConceptId } from '@/domain/sync/correction-concept';
+import { copyAsManualLine } from '@/domain/invoice/lines';
+import { getCorrectionConceptId } from '@/domain/sync/correction-concept';
 import { revertToBilledVersion } from '@/domain/sync/entry-changes';
 import { t } from '@/locales/i18n';
 import { saveRecords } from '@/services/save-records';

@@ -1,16 +1,17 @@
 import { getConcept, getReplacingInvoiceId } from '@/db/concepts';
-import { getInvoice } from '@/db/invoices';
+import { listOverlappingInvoiceIds } from '@/db/entry-links';
+import { getInvoice, listCreditNoteIds } from '@/db/invoices';
 import { getRecords } from '@/db/records';
-import { listCreditNoteIds, listOverlappingInvoiceIds } from '@/db/sync-queries';
 import { getCorrectionConceptId } from '@/domain/sync/correction-concept';
 import { findEntryChanges, listBilledVersions } from '@/domain/sync/entry-changes';
+import { compareText } from '@/domain/text';
 import type { Database } from '@/types/database';
 import type { Invoice } from '@/types/invoice';
 import type { SyncNotice } from '@/types/sync';
 
 /** The order is the same on every device. */
 function compareBySending(left: Invoice, right: Invoice): number {
-  return `${left.sentAt} ${left.id}` < `${right.sentAt} ${right.id}` ? -1 : 1;
+  return compareText(left.sentAt, right.sentAt) || compareText(left.id, right.id);
 }
 
 function isCorrected(database: Database, creditNoteId: string): boolean {

@@ -1,8 +1,7 @@
 import { getErrorStatus } from '@/api/errors';
 import { downloadLogo, uploadLogo } from '@/api/sync';
-import { getLogo, listLogoHashes, storeLogo } from '@/db/logos';
+import { getLogo, listLogoHashes, listUsedLogoHashes, storeLogo } from '@/db/logos';
 import { getSetting, setSetting } from '@/db/settings';
-import { listUsedLogoHashes } from '@/db/sync-queries';
 import { assertSessionActive, writeInSession } from '@/services/account/session';
 import type { Database } from '@/types/database';
 import type { Logo } from '@/types/records';

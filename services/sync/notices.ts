@@ -1,7 +1,9 @@
+import { listConceptsWithTakenNumber } from '@/db/concepts';
 import { enqueueChanges, listRefusedChanges, type PendingChange } from '@/db/pending-changes';
-import { getSetting, setSetting } from '@/db/settings';
-import { listConceptsWithTakenNumber } from '@/db/sync-queries';
+import { getSetting } from '@/db/settings';
 import { runTransaction } from '@/db/transaction';
+import { compareText } from '@/domain/text';
+import { saveSetting } from '@/services/save-setting';
 import type { Database } from '@/types/database';
 import type { SyncNotice } from '@/types/sync';
 import type { TypedRecord } from '@/types/sync-record';
@@ -51,14 +53,14 @@ export function listNotices(database: Database): SyncNotice[] {
   const noticesById = new Map(notices.map((notice) => [notice.id, notice]));
   getSetting(database, 'dismissedNoticeIds').forEach((id) => noticesById.delete(id));
   return [...noticesById.values()].sort((left, right) =>
-    getSortKey(left) < getSortKey(right) ? -1 : 1,
+    compareText(getSortKey(left), getSortKey(right)),
   );
 }
 
 /** Hides the notice on this device. It changes no record. */
 export function dismissNotice(database: Database, noticeId: string): void {
   const dismissedIds = [...getSetting(database, 'dismissedNoticeIds'), noticeId];
-  runTransaction(database, () => setSetting(database, 'dismissedNoticeIds', dismissedIds));
+  saveSetting(database, 'dismissedNoticeIds', dismissedIds);
 }
 
 export function retryRejectedRecord(database: Database, { type, record }: TypedRecord): void {

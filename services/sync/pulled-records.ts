@@ -1,6 +1,6 @@
 import { dequeueChanges, enqueueChanges, getPendingChanges } from '@/db/pending-changes';
 import { getUpdatedAtById, storeRecords } from '@/db/records';
-import { holdAccountProfile, isProfileSettled } from '@/services/account/profile-choice';
+import { detectProfileConflict, isProfileSettled } from '@/services/account/profile-choice';
 import type { Database } from '@/types/database';
 import { PROFILE_ID } from '@/types/records';
 import {
@@ -52,7 +52,7 @@ function applyRecordsOfType<T extends RecordType>(
 export function applyPulledRecords(database: Database, typedRecords: TypedRecord[]): void {
   const [accountProfile] = selectRecordsOfType(typedRecords, 'profile');
   const hasOwnProfile = accountProfile && getPendingChanges(database, 'profile', [PROFILE_ID])[0];
-  if (hasOwnProfile && !isProfileSettled(database)) holdAccountProfile(database, accountProfile);
+  if (hasOwnProfile && !isProfileSettled(database)) detectProfileConflict(database, accountProfile);
 
   for (const type of RECORD_TYPES) {
     const records = selectRecordsOfType(typedRecords, type);

@@ -5,8 +5,8 @@ import { RECORD_TYPES, type TypedRecord } from '@/types/sync-record';
 import { getTypedRecords } from './typed-records';
 
 /** The server takes 500, but reading and acknowledging a batch blocks the UI thread. */
-export const MAX_BATCH_RECORD_COUNT = 250;
-export const MAX_BATCH_BYTES = 2 * 1024 * 1024;
+const MAX_BATCH_RECORD_COUNT = 250;
+const MAX_BATCH_BYTES = 2 * 1024 * 1024;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 function* readPushableRecords(database: Database): Generator<TypedRecord> {
@@ -21,7 +21,7 @@ function* readPushableRecords(database: Database): Generator<TypedRecord> {
   }
 }
 
-/** Returns the next records to push. A record larger than `MAX_BATCH_BYTES` travels alone. */
+/** Returns the next records to push. A record larger than `MAX_BATCH_BYTES` is pushed alone. */
 export function readPushBatch(database: Database): TypedRecord[] {
   const batch: TypedRecord[] = [];
   let maxByteCount = 0;

@@ -14,13 +14,16 @@ import type { SyncRun } from './sync-run';
 
 const TOO_LARGE_RESULT: PushResult = { outcome: 'rejected', code: 'request_too_large', attr: null };
 
+function listBatchLogoHashes(batch: TypedRecord[]): string[] {
+  return batch
+    .map(({ record }) => ('logoHash' in record ? record.logoHash : null))
+    .filter((hash) => hash !== null);
+}
+
 async function pushBatch(run: SyncRun, batch: TypedRecord[]): Promise<void> {
   const { database, connection } = run;
   // Logos go first, so that a device that pulls a record can also download its logo.
-  await uploadLogos(
-    run,
-    batch.flatMap(({ record }) => ('logoHash' in record && record.logoHash) || []),
-  );
+  await uploadLogos(run, listBatchLogoHashes(batch));
   assertSessionActive(run);
 
   try {

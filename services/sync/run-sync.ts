@@ -1,8 +1,8 @@
 import { getErrorStatus } from '@/api/errors';
 import type { Connection } from '@/api/request';
+import { listUsedLogoHashes } from '@/db/logos';
 import { hasPushableChanges } from '@/db/pending-changes';
 import { getSetting, setSetting } from '@/db/settings';
-import { listUsedLogoHashes } from '@/db/sync-queries';
 import { getBoundSession, resetSyncState } from '@/services/account/account-binding';
 import { isProfileSettled, settleProfile } from '@/services/account/profile-choice';
 import { renewTokenIfDue } from '@/services/account/renew-token';
@@ -18,8 +18,7 @@ import { pushQueue } from './push';
 import { retryCreditNotes } from './renumbering';
 import type { SyncRun } from './sync-run';
 
-export type SyncOptions = Pick<Connection, 'signal' | 'timeoutMs'> &
-  Partial<Pick<SyncRun, 'onProgress'>>;
+type SyncOptions = Pick<Connection, 'signal' | 'timeoutMs'> & Partial<Pick<SyncRun, 'onProgress'>>;
 
 /** Whether there are changes to push, or a first sync to finish after the profile choice. */
 export function hasUnfinishedWork(database: Database): boolean {

@@ -12,10 +12,10 @@ import { getBackoffMs } from './backoff';
 import { type SignalContext, subscribeToChanges } from './change-signal';
 import { hasUnfinishedWork, runSync } from './run-sync';
 
-export type EngineContext = ServerContext & SignalContext & Pick<Dependencies, 'network'>;
+type EngineContext = ServerContext & SignalContext & Pick<Dependencies, 'network'>;
 
-export const DEBOUNCE_MS = 100;
-export const SEND_TIMEOUT_MS = 2500;
+const DEBOUNCE_MS = 100;
+const SEND_TIMEOUT_MS = 2500;
 const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
@@ -162,9 +162,11 @@ export class SyncEngine {
     try {
       await runSync(this.context, {
         signal,
-        // A page that is too large for a slow connection must get through in the end.
+        // A page that is too large for a slow connection needs a longer timeout on each retry.
         timeoutMs: Math.min(REQUEST_TIMEOUT_MS * 2 ** this.failureCount, MAX_REQUEST_TIMEOUT_MS),
-        onProgress: (progress) => signal.aborted || this.setPhase('syncing', progress),
+        onProgress: (progress) => {
+          if (!signal.aborted) this.setPhase('syncing', progress);
+        },
       });
       if (signal.aborted) return;
       this.failureCount = 0;

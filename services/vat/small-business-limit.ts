@@ -3,8 +3,6 @@ import { getPeriod } from '@/domain/dates';
 import { getCountedRevenueCents } from '@/domain/small-business-limit';
 import type { Database } from '@/types/database';
 
-export { SMALL_BUSINESS_LIMIT_CENTS } from '@/domain/small-business-limit';
-
 /** Returns the revenue of `year` that counts toward the KOR limit, net of credit notes. */
 export function getSmallBusinessRevenueCents(database: Database, year: number): number {
   return listInvoicesInPeriod(database, getPeriod(year)).reduce(

@@ -1,8 +1,7 @@
 import { listCounters } from '@/db/counters';
 import { listInvoicesInPeriod } from '@/db/invoices';
-import { getProfile } from '@/db/profile';
+import { getProfileOrEmpty } from '@/db/profile';
 import type { Period } from '@/domain/dates';
-import { EMPTY_PROFILE } from '@/domain/empty-profile';
 import { calculateVatOverview, type VatOverview } from '@/domain/vat-overview';
 import { buildStandaloneHtml } from '@/services/invoices/invoice-files';
 import { writeExport } from '@/services/write-export';
@@ -29,7 +28,7 @@ export async function printVatOverview(
   context: Pick<Dependencies, 'database' | 'printer'>,
   overview: VatOverview,
 ): Promise<ExportFile> {
-  const html = renderVatOverviewHtml(overview, getProfile(context.database) ?? EMPTY_PROFILE);
+  const html = renderVatOverviewHtml(overview, getProfileOrEmpty(context.database));
   return context.printer.printToPdf(
     await buildStandaloneHtml(context, { html, logoHash: null }),
     getVatOverviewFileName(overview, 'pdf'),

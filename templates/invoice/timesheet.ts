@@ -1,5 +1,6 @@
 import { formatDate } from '@/domain/dates';
-import { findClockChange, getEntryRange } from '@/domain/entries/entry-range';
+import { compareByStart, findClockChange, getEntryRange } from '@/domain/entries/entry-range';
+import { endsNextDay } from '@/domain/time-range';
 import { formatQuantityWithUnit } from '@/locales/format';
 import { t } from '@/locales/i18n';
 import type { BilledEntry, InvoiceContent, InvoiceLine } from '@/types/invoice';
@@ -9,13 +10,6 @@ import { markup, type Markup } from '@/templates/markup';
 import { getInvoiceTitle } from './title';
 
 type TimesheetRow = BilledEntry & Pick<InvoiceLine, 'title' | 'unit'>;
-
-function compareRows(first: TimesheetRow, second: TimesheetRow): number {
-  // Within a day, entries without a start time come last.
-  const firstKey = first.date + (first.start ?? '24:00');
-  const secondKey = second.date + (second.start ?? '24:00');
-  return Number(firstKey > secondKey) - Number(firstKey < secondKey);
-}
 
 /** Explains to the client why the hours differ from what the row's times suggest. */
 function renderClockChangeNote(row: TimesheetRow): Markup | null {
@@ -28,13 +22,14 @@ function renderClockChangeNote(row: TimesheetRow): Markup | null {
 }
 
 function renderRow(row: TimesheetRow): Markup {
-  const endsNextDay = row.start !== null && row.end !== null && row.end <= row.start;
+  const range = getEntryRange(row);
+  const isOvernight = range !== null && endsNextDay(range);
   return markup`
     <tr>
       <td class="nowrap">${formatDate(row.date)}</td>
       <td class="text">${row.title}${row.description && markup`<small>${row.description}</small>`}${renderClockChangeNote(row)}</td>
       <td class="number">${row.start}</td>
-      <td class="number">${row.end}${endsNextDay && markup`<small>${t('documents.timesheet.nextDay')}</small>`}</td>
+      <td class="number">${row.end}${isOvernight && markup`<small>${t('documents.timesheet.nextDay')}</small>`}</td>
       <td class="number">${row.breakMinutes > 0 && t('documents.timesheet.minutes', { minutes: row.breakMinutes })}</td>
       <td class="number">${formatQuantityWithUnit(row.quantityHundredths, row.unit)}</td>
     </tr>`;
@@ -56,7 +51,7 @@ export function renderTimesheet(content: InvoiceContent): Markup | null {
   if (content.lineGrouping !== 'grouped') return null;
   const rows = content.lines
     .flatMap(({ entries, title, unit }) => entries.map((entry) => ({ ...entry, title, unit })))
-    .sort(compareRows);
+    .sort(compareByStart);
   if (rows.length === 0) return null;
 
   return markup`

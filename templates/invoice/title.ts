@@ -1,7 +1,7 @@
 import { t } from '@/locales/i18n';
 import type { InvoiceContent } from '@/types/invoice';
 
-export type InvoiceHeading = Pick<InvoiceContent, 'number' | 'creditOfNumber'>;
+type InvoiceHeading = Pick<InvoiceContent, 'number' | 'creditOfNumber'>;
 
 export function getDocumentTypeName({ creditOfNumber }: InvoiceHeading): string {
   return t(creditOfNumber === null ? 'documents.type.invoice' : 'documents.type.creditNote');

@@ -1,7 +1,7 @@
 import type { InvoiceContent } from '@/types/invoice';
 
 /** The element names and the sign in which UBL's two document types differ. */
-export interface DocumentType {
+interface DocumentType {
   name: 'Invoice' | 'CreditNote';
   typeCode: number;
   quantityName: string;

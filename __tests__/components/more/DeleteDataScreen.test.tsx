@@ -10,7 +10,7 @@ import {
   TABLET_WIDTH,
 } from '@/__tests__/support/render-app';
 import { addSession } from '@/dev/sample-data/account';
-import { isProActive } from '@/services/pro/pro-status';
+import { getProStatus } from '@/services/pro/pro-status';
 
 async function openScreen({ windowWidth = PHONE_WIDTH, isPro = false, isSignedIn = false } = {}) {
   const dependencies = await createTestDependencies();
@@ -99,7 +99,7 @@ test("the store's subscription stays active", async () => {
 
   await confirmWith('VERWIJDER');
 
-  expect(isProActive(database, clock.getNow())).toBe(true);
+  expect(getProStatus(database, clock.getNow()).isPro).toBe(true);
 });
 
 test('says so when deleting fails', async () => {

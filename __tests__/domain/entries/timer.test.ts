@@ -17,6 +17,6 @@ test('getTimerRange takes the date in Amsterdam', () => {
   expect(range).toEqual({ date: '2026-03-11', start: '00:30', end: '02:00' });
 });
 
-test('formatElapsedTime counts on past a day', () => {
+test('formatElapsedTime exceeds 24 hours', () => {
   expect(formatElapsedTime(26 * 3600 + 65)).toBe('26:01:05');
 });

@@ -1,4 +1,5 @@
-import { createBackupFile, listItems, LOGO } from '@/__tests__/support/backup';
+import { SAMPLE_LOGO } from '@/dev/sample-data/records';
+import { createBackupFile, listItems } from '@/__tests__/support/backup';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import {
   addClient,
@@ -38,7 +39,7 @@ test('backup, wipe and restore return every record, the timer included', async (
   addEntry(device, client, { deleted: true, description: 'Één "regel"\n\u2028😀' });
   createCreditNote(device, addInvoice(device, client).id);
   saveRecords(device, 'timer', [RUNNING_TIMER]);
-  storeLogo(device.database, LOGO);
+  storeLogo(device.database, SAMPLE_LOGO);
   const listContents = () =>
     listItems(device).map(({ type, record }) => ({ type, ...record, updatedAt: null }));
   const expectedContents = listContents();
@@ -80,7 +81,7 @@ test('overwrites a changed record as a local edit', async () => {
   );
 });
 
-test('brings back a record that was deleted after the backup', async () => {
+test('restores a record that was deleted after the backup', async () => {
   const { device, database, client } = await createDevice();
   const entry = addEntry(device, client);
   const file = await createBackupFile(device);
@@ -148,7 +149,7 @@ test('leaves an entry that the device has invoiced as it was billed', async () =
   expect(getEntryStatus(database, id)).toBe('invoiced');
 });
 
-test('does not bring back a concept that was sent', async () => {
+test('does not restore a concept that was sent', async () => {
   const { device, database, client } = await createDevice();
   const concept = addConcept(device, client);
   const file = await createBackupFile(device);

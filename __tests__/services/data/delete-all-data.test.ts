@@ -1,22 +1,23 @@
+import { SAMPLE_LOGO } from '@/dev/sample-data/records';
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 
-import { LOGO } from '@/__tests__/support/backup';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addInvoice, addProfile } from '@/__tests__/support/factories';
 import { storeLogo } from '@/db/logos';
 import { migrateDatabase } from '@/db/migrate';
 import * as schema from '@/db/schema';
 import { getSetting } from '@/db/settings';
+import { runTransaction } from '@/db/transaction';
+import { deleteRecordRows } from '@/db/wipe';
 import { loadSampleData } from '@/dev/sample-data';
 import { createBackup } from '@/services/backup/create-backup';
 import { deleteAllData } from '@/services/data/delete-all-data';
-import { deleteAllRecords } from '@/services/data/delete-all-records';
 
 test('empties every table, so that no tombstone is left to push', async () => {
   const device = await createTestDependencies();
   loadSampleData(device);
-  storeLogo(device.database, LOGO);
+  storeLogo(device.database, SAMPLE_LOGO);
 
   deleteAllData(device);
 
@@ -48,18 +49,18 @@ test('leaves no deleted text in the database file', async () => {
 
 test('locks sent invoices again afterwards', async () => {
   const device = await createTestDependencies();
-  deleteAllRecords(device.database);
+  runTransaction(device.database, () => deleteRecordRows(device.database));
   addProfile(device);
   addInvoice(device, addClient(device));
 
   expect(() => device.database.delete(schema.invoices).run()).toThrow();
 });
 
-test('deleteAllRecords keeps the device settings', async () => {
+test('deleteRecordRows keeps the device settings', async () => {
   const device = await createTestDependencies();
   addProfile(device);
 
-  deleteAllRecords(device.database);
+  runTransaction(device.database, () => deleteRecordRows(device.database));
 
   expect(getSetting(device.database, 'hasSeenOnboarding')).toBe(true);
 });

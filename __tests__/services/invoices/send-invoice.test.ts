@@ -101,7 +101,7 @@ test('a write that fails halfway rolls back whole', async () => {
   expect(getEntryStatus(database, entry.id)).toBe('concept');
 });
 
-test('numbering goes on from a typed sequence', async () => {
+test('numbering continues from a typed sequence', async () => {
   const { context, client } = await createBusiness();
   addInvoice(context, client, { sequence: 31 });
 

@@ -56,7 +56,7 @@ test.each([
   expect(getRecord(device.database, 'entry', entry.id)?.description).toBe(expectedDescription);
 });
 
-test('queues a refused invoice again when the server turns out to have it', async () => {
+test('queues a refused invoice again when the pull returns it', async () => {
   const { device, server, client } = await createSyncedDevice();
   const invoice = addInvoice(device, client);
   setPushResults(server, { [invoice.id]: NUMBER_CONFLICT });

@@ -12,8 +12,11 @@ import { MAX_DESCRIPTION_LENGTH } from '@/domain/limits';
 import { createCreditNote } from '@/services/invoices/credit-invoice';
 import { saveRecords, updateRecord } from '@/services/save-records';
 import { listNotices } from '@/services/sync/notices';
-import { MAX_BATCH_BYTES, MAX_BATCH_RECORD_COUNT, readPushBatch } from '@/services/sync/push-batch';
+import { readPushBatch } from '@/services/sync/push-batch';
 import { runSync } from '@/services/sync/run-sync';
+
+const MAX_BATCH_BYTES = 2 * 1024 * 1024;
+const MAX_BATCH_RECORD_COUNT = 250;
 
 test('keeps a change queued when the response is lost', async () => {
   const { device, server, client } = await createSyncedDevice();

@@ -3,8 +3,10 @@ import { buildErrorResponse, buildPullResponse } from '@/__tests__/support/stub-
 import { createSyncedDevice, listPushedRecords } from '@/__tests__/support/sync-fixtures';
 import { signOut } from '@/services/account/sign-out';
 import { saveSetting } from '@/services/save-setting';
-import { DEBOUNCE_MS, SEND_TIMEOUT_MS, SyncEngine } from '@/services/sync/sync-engine';
+import { SyncEngine } from '@/services/sync/sync-engine';
 
+const SEND_TIMEOUT_MS = 2500;
+const DEBOUNCE_MS = 100;
 const HOUR_MS = 60 * 60 * 1000;
 
 async function startEngine() {
@@ -172,7 +174,7 @@ test('leaves no timer or socket behind after a sign-out', async () => {
   expect([jest.getTimerCount(), sockets[0]?.isClosed]).toEqual([0, true]);
 });
 
-test('lets sending go ahead when the server does not answer', async () => {
+test('syncBeforeSend resolves at its timeout when the server does not respond', async () => {
   const { server, engine } = await startEngine();
   server.handlers['GET /sync/pull'] = () => new Promise(() => undefined);
   const onResolved = jest.fn();

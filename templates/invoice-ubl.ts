@@ -1,13 +1,13 @@
 import { getSupplyPeriod } from '@/domain/invoice/supply-period';
 import { t } from '@/locales/i18n';
-import { markup, type Markup } from '@/templates/markup';
 import type { InvoiceContent } from '@/types/invoice';
 
-import { getDocumentType } from './document-types';
-import { CURRENCY_CODE, renderAmount, renderPeriod, renderText } from './elements';
-import { renderLine } from './lines';
-import { renderCustomer, renderSupplier } from './parties';
-import { renderTaxTotal } from './tax';
+import { markup, type Markup } from './markup';
+import { getDocumentType } from './ubl/document-types';
+import { CURRENCY_CODE, renderAmount, renderPeriod, renderText } from './ubl/elements';
+import { renderLine } from './ubl/lines';
+import { renderCustomer, renderSupplier } from './ubl/parties';
+import { renderTaxTotal } from './ubl/tax';
 
 const NAMESPACE_PREFIX = 'urn:oasis:names:specification:ubl:schema:xsd';
 const CUSTOMIZATION_ID = 'urn:cen.eu:en16931:2017#compliant#urn:fdc:nen.nl:nlcius:v1.0';

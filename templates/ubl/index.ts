@@ -1,2 +1,0 @@
-export { renderInvoiceUbl } from './invoice-ubl';
-export { findMissingUblFields, getUblFieldLabel, type UblField } from './missing-fields';
