@@ -1,6 +1,6 @@
 const { expo } = require('../app.json');
 
-// Native settings have no effect on a development bundle, so only these are taken over.
+// Native settings have no effect on a development bundle, so only these are copied.
 const { name, slug, version, scheme, orientation, userInterfaceStyle } = expo;
 
 module.exports = {

@@ -18,11 +18,11 @@ import {
   addTemplate,
   buildManualLine,
 } from '@/dev/sample-data/builders';
+import { SAMPLE_LOGO } from '@/dev/sample-data/records';
 import { createSettableClock } from '@/dev/stand-ins/clock';
 import { createMemoryFileStore } from '@/dev/stand-ins/file-store';
 import { createHtmlPrinter, loadStubFonts } from '@/dev/stand-ins/printer';
 import { createRecorders } from '@/dev/stand-ins/recorders';
-import { calculateLogoHash } from '@/domain/logo-hash';
 import { createBackup } from '@/services/backup/create-backup';
 import { deleteEntries } from '@/services/entries/save-entry';
 import { startTimer } from '@/services/entries/timer';
@@ -35,19 +35,14 @@ import type { WriteContext } from '@/types/dependencies';
 import { RECORD_TYPES } from '@/types/sync-record';
 
 const ALL_RECORDS = { afterId: '', limit: Number.MAX_SAFE_INTEGER };
-const PIXEL_PNG =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
 const NIGHT_SHIFT = { mode: 'range', start: '22:00', end: '06:30', breakMinutes: 30 } as const;
 
 function addRecords(context: WriteContext): void {
   const { database, clock } = context;
   addProfile(context);
   saveSetting(database, 'accountProUntil', '2028-01-01T00:00:00.000Z');
-  saveLogo(context, {
-    hash: calculateLogoHash(PIXEL_PNG),
-    mimeType: 'image/png',
-    base64: PIXEL_PNG,
-  });
+  saveLogo(context, SAMPLE_LOGO);
   const cafe = addClient(context, { name: "Café 't Hoekje & Zn." });
   const careGroup = addClient(context, { name: 'Zorggroep De Linde', lineGrouping: 'grouped' });
   const mileage = addTemplate(context, cafe, { name: 'Kilometers', unit: 'km', priceCents: 23 });

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createBusiness, enterRange } from '@/__tests__/support/entries';
+import { createBusiness } from '@/__tests__/support/business';
+import { enterRange } from '@/__tests__/support/entries';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 
 test('22:00 to 02:30 with a 30-minute break at € 80 is 4,00 uur and € 320,00, +1 dag', async () => {
   const { dependencies } = await createBusiness();

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { addEntry } from '@/__tests__/support/factories';
-import { createBusiness, pressButton, previewAndSend } from '@/__tests__/support/invoice-editor';
+import { previewAndSend } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
+import { pressButton } from '@/__tests__/support/user-events';
 
 test('the first invoice of 2026 is 2026-0001, and the next one pre-fills 2026-0002', async () => {
   const { dependencies, client } = await createBusiness();

@@ -1,10 +1,7 @@
-import {
-  addManualLine,
-  createBusiness,
-  getPreviewText,
-  pressButton,
-} from '@/__tests__/support/invoice-editor';
+import { createBusiness } from '@/__tests__/support/business';
+import { addManualLine, getPreviewText } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
+import { pressButton } from '@/__tests__/support/user-events';
 
 test('€ 100 at 21% and € 50 at 9% preview as € 21,00 and € 4,50 VAT, € 175,50 in total', async () => {
   const { dependencies } = await createBusiness();

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { createSentInvoice } from '@/__tests__/support/sent-invoice';
+import { pressButton } from '@/__tests__/support/user-events';
 
 test('editing a sent invoice is blocked, and the credit note is offered', async () => {
   const { dependencies, url } = await createSentInvoice();

@@ -1,8 +1,10 @@
 import { act } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { addEntry, addProfile } from '@/__tests__/support/factories';
-import { createBusiness, pressButton, previewAndSend } from '@/__tests__/support/invoice-editor';
+import { previewAndSend } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
+import { pressButton } from '@/__tests__/support/user-events';
 import { updateRecord } from '@/services/save-records';
 
 async function sendFromUren() {

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createBusiness, pressButton, previewAndSend } from '@/__tests__/support/invoice-editor';
+import { createBusiness } from '@/__tests__/support/business';
+import { previewAndSend } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
+import { pressButton } from '@/__tests__/support/user-events';
 
 test('without a network or an account, hours are recorded and invoiced', async () => {
   const { dependencies } = await createBusiness();

@@ -1,8 +1,9 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addInvoice, addProfile } from '@/__tests__/support/factories';
-import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
+import { renderApp } from '@/__tests__/support/render-app';
+import { pressRadio, pressRole } from '@/__tests__/support/user-events';
 import { saveSetting } from '@/services/save-setting';
 
 async function createLightDevice() {
@@ -13,19 +14,14 @@ async function createLightDevice() {
   return dependencies;
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-}
-
 test('choosing dark in Meer switches every tab', async () => {
   await renderApp({ dependencies: await createLightDevice(), url: '/more' });
   expect(screen.getByTestId('theme-light')).toBeOnTheScreen();
 
-  await pressControl('radio', 'Donker');
+  await pressRadio('Donker');
 
   for (const name of ['Uren', 'Facturen', 'Klanten', 'Meer']) {
-    await pressControl('tab', name);
+    await pressRole('tab', name);
     expect(
       within(screen.getByTestId('theme-dark')).getByRole('heading', { name }),
     ).toBeOnTheScreen();
@@ -35,7 +31,7 @@ test('choosing dark in Meer switches every tab', async () => {
 test('the dark theme survives a restart', async () => {
   const dependencies = await createLightDevice();
   await renderApp({ dependencies, url: '/more' });
-  await pressControl('radio', 'Donker');
+  await pressRadio('Donker');
 
   screen.unmount();
   await renderApp({ dependencies });
@@ -48,12 +44,12 @@ test('the PDF of an invoice sent in the dark theme stays white', async () => {
   const expectedHtml = addInvoice(lightDevice, addClient(lightDevice)).html;
   const dependencies = await createLightDevice();
   await renderApp({ dependencies, url: '/more' });
-  await pressControl('radio', 'Donker');
+  await pressRadio('Donker');
   screen.unmount();
 
   const { id, html } = addInvoice(dependencies, addClient(dependencies));
   await renderApp({ dependencies, url: `/invoice/${id}` });
-  await pressControl('button', 'Opnieuw delen');
+  await pressRole('button', 'Opnieuw delen');
 
   expect(html).toBe(expectedHtml);
   expect(dependencies.printer.printedDocuments[0]?.html).toContain('background:#fff');

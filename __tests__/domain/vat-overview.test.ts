@@ -1,6 +1,5 @@
+import { AMERICAN_CLIENT, BELGIAN_CLIENT } from '@/dev/sample-data/records';
 import {
-  AMERICAN_CLIENT,
-  BELGIAN_CLIENT,
   buildSampleCreditNote,
   buildSampleInvoice,
   toOverviewInvoice,

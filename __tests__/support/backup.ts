@@ -1,23 +1,12 @@
 import { buf as calculateCrc32 } from 'crc-32';
 
 import { createPickedFile } from '@/dev/stand-ins/file-store';
-import { calculateLogoHash } from '@/domain/logo-hash';
 import { createBackup } from '@/services/backup/create-backup';
 import { iterateDeviceItems } from '@/services/backup/device-items';
-import type { Logo } from '@/types/records';
 
 import type { TestDependencies } from './dependencies';
 
 type BackupSource = Pick<TestDependencies, 'database' | 'clock' | 'files'>;
-
-const LOGO_BASE64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
-
-export const LOGO: Logo = {
-  hash: calculateLogoHash(LOGO_BASE64),
-  mimeType: 'image/png',
-  base64: LOGO_BASE64,
-};
 
 export function createTextFile(text: string) {
   return createPickedFile('back-up.notuur', new TextEncoder().encode(text));

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/app/AppProviders';
@@ -26,11 +26,5 @@ export async function renderRoutes(
       ),
     },
   );
-  await advanceTimers();
-}
-
-/** Presses the button called `name`, and runs the promises and renders that follow. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTimers();
 }

@@ -24,7 +24,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 afterEach(() => {
   jest.useRealTimers();
 });
-
-// StatusBar keeps an immediate's handle across tests. Passing a fake handle to Node's own
-// `clearImmediate` stalls every later immediate, and with it `act`.
-jest.mock('expo-status-bar', () => ({ StatusBar: 'StatusBar' }));

@@ -1,9 +1,5 @@
-import {
-  BELGIAN_CLIENT,
-  buildSampleInvoice,
-  SAMPLE_PROFILE,
-  toOverviewInvoice,
-} from '@/dev/samples/builders';
+import { BELGIAN_CLIENT } from '@/dev/sample-data/records';
+import { buildSampleInvoice, SAMPLE_PROFILE, toOverviewInvoice } from '@/dev/samples/builders';
 import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 import { renderVatOverviewHtml } from '@/templates/vat-overview-html';

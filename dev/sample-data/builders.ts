@@ -14,6 +14,8 @@ import type { Concept, Invoice, InvoiceDraft, ManualLine } from '@/types/invoice
 import type { Client, Profile, Template, TimeEntry } from '@/types/records';
 import type { RecordsByType, RecordType } from '@/types/sync-record';
 
+import { DUTCH_CLIENT_FIELDS, MANUAL_LINE_FIELDS, PROFILE_FIELDS } from './records';
+
 // Each `add…` function saves a valid record through the app's own services and returns it.
 
 function addRecord<T extends RecordType>(
@@ -30,13 +32,7 @@ export function addProfile(context: WriteContext, fields: Partial<Profile> = {})
   saveSetting(context.database, 'hasSeenOnboarding', true);
   return addRecord(context, 'profile', {
     ...EMPTY_PROFILE,
-    tradeName: 'Van Dalen Advies',
-    street: 'Voorbeeldstraat 12',
-    postcode: '3511 AB',
-    city: 'Utrecht',
-    kvk: '12345678',
-    vatId: 'NL000099998B57',
-    iban: 'NL91ABNA0417164300',
+    ...PROFILE_FIELDS,
     defaultRateCents: 8500,
     ...fields,
   });
@@ -68,23 +64,9 @@ export function addClient(
   return runTransaction<Client>(context.database, () => {
     const id = fields.id ?? context.createId();
     return addRecord(context, 'client', {
+      ...DUTCH_CLIENT_FIELDS,
       id,
-      deleted: false,
-      name: 'Studio Noorderlicht',
-      contact: '',
-      email: 'facturen@noorderlicht.example',
-      street: 'Proefkade 8',
-      postcode: '9711 CD',
-      city: 'Groningen',
-      country: 'NL',
-      kvk: '87654321',
-      vatId: '',
-      paymentTermDays: 14,
-      defaultReference: '',
       defaultTemplateId: addTemplate(context, { id }, templateFields).id,
-      lineGrouping: 'perEntry',
-      isVatExempt: false,
-      archived: false,
       ...fields,
     });
   });
@@ -133,11 +115,7 @@ export function buildManualLine(
   return {
     id: context.createId(),
     date: getToday(context.clock.getNow()),
-    title: 'Workshop',
-    quantityHundredths: 100,
-    unit: 'piece',
-    priceCents: 10_000,
-    vatRate: 21,
+    ...MANUAL_LINE_FIELDS,
     ...fields,
   };
 }

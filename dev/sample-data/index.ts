@@ -7,6 +7,7 @@ import type { WriteContext } from '@/types/dependencies';
 import type { Client, IsoDate, Template } from '@/types/records';
 
 import { addClient, addConcept, addEntry, addInvoice, addProfile, addTemplate } from './builders';
+import { BELGIAN_CLIENT } from './records';
 
 /** Fixed, so that a script can open a sample client by its route. */
 export const SAMPLE_CLIENT_IDS = {
@@ -50,18 +51,7 @@ function addBusiness(context: WriteContext): SampleBusiness {
   addTemplate(context, careGroup, { name: 'Dagdienst', priceCents: 4500 });
   const belgian = addClient(
     context,
-    {
-      id: SAMPLE_CLIENT_IDS.belgian,
-      name: 'Atelier Schelde',
-      email: 'boekhouding@schelde.example',
-      street: 'Voorbeeldkaai 3',
-      postcode: '2000',
-      city: 'Antwerpen',
-      country: 'BE',
-      kvk: '',
-      vatId: 'BE0123456749',
-      paymentTermDays: 30,
-    },
+    { ...BELGIAN_CLIENT, id: SAMPLE_CLIENT_IDS.belgian, paymentTermDays: 30 },
     { name: 'Training', unit: 'day', priceCents: 95_000, vatRate: 0 },
   );
   const mileage = addTemplate(context, studio, { name: 'Kilometers', unit: 'km', priceCents: 23 });
@@ -78,19 +68,23 @@ function addWorkWeek(
   const description = TASKS[weekIndex % TASKS.length];
   const nightShift = { mode: 'range', start: '22:00', end: '06:30', breakMinutes: 30 } as const;
   const plan = [
-    { day: 0, client: studio, fields: { description } },
-    { day: 1, client: null, fields: { quantityHundredths: 200 } },
-    { day: 2, client: studio, fields: { quantityHundredths: 750 - (weekIndex % 4) * 100 } },
-    { day: 2, client: studio, fields: { templateId: mileage.id, quantityHundredths: 6400 } },
-    { day: 3, client: careGroup, fields: { ...nightShift, description: 'Afdeling Berkenhof' } },
+    { dayOffset: 0, client: studio, fields: { description } },
+    { dayOffset: 1, client: null, fields: { quantityHundredths: 200 } },
+    { dayOffset: 2, client: studio, fields: { quantityHundredths: 750 - (weekIndex % 4) * 100 } },
+    { dayOffset: 2, client: studio, fields: { templateId: mileage.id, quantityHundredths: 6400 } },
+    {
+      dayOffset: 3,
+      client: careGroup,
+      fields: { ...nightShift, description: 'Afdeling Berkenhof' },
+    },
   ];
-  for (const { day, client, fields } of plan) {
-    const date = addDays(monday, day);
+  for (const { dayOffset, client, fields } of plan) {
+    const date = addDays(monday, dayOffset);
     if (date <= today) addEntry(context, client, { ...fields, date });
   }
 }
 
-/** Adds three clients with over a year of hours and invoices, up to today. Does nothing twice. */
+/** Adds three clients with over a year of hours and invoices, up to today. Idempotent. */
 export function loadSampleData(context: WriteContext): void {
   if (getClient(context.database, SAMPLE_CLIENT_IDS.studio)) return;
   const thisMonday = getWeekStart(getToday(context.clock.getNow()));

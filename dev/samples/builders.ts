@@ -1,3 +1,4 @@
+import { DUTCH_CLIENT_FIELDS, MANUAL_LINE_FIELDS, PROFILE_FIELDS } from '@/dev/sample-data/records';
 import { buildInvoiceContent } from '@/domain/invoice/content';
 import { buildCreditNoteContent } from '@/domain/invoice/credit-note';
 import { getSupplyPeriod } from '@/domain/invoice/supply-period';
@@ -9,59 +10,17 @@ import type { Client } from '@/types/records';
 // These build documents' content with the app's rules but without a database.
 
 export const SAMPLE_PROFILE: ProfileSnapshot = {
-  tradeName: 'Van Dalen Advies',
+  ...PROFILE_FIELDS,
   email: '',
-  street: 'Voorbeeldstraat 12',
-  postcode: '3511 AB',
-  city: 'Utrecht',
   country: 'NL',
-  kvk: '12345678',
-  vatId: 'NL000099998B57',
-  iban: 'NL91ABNA0417164300',
   vatStatus: 'standard',
 };
 
 const DUTCH_CLIENT: Client = {
+  ...DUTCH_CLIENT_FIELDS,
   id: 'client',
   updatedAt: '2026-01-01T00:00:00.000Z',
-  deleted: false,
-  name: 'Studio Noorderlicht',
-  contact: '',
-  email: 'facturen@noorderlicht.example',
-  street: 'Proefkade 8',
-  postcode: '9711 CD',
-  city: 'Groningen',
-  country: 'NL',
-  kvk: '87654321',
-  vatId: '',
-  paymentTermDays: 14,
-  defaultReference: '',
   defaultTemplateId: null,
-  lineGrouping: 'perEntry',
-  isVatExempt: false,
-  archived: false,
-};
-
-export const BELGIAN_CLIENT: Partial<Client> = {
-  name: 'Atelier Schelde',
-  email: 'boekhouding@schelde.example',
-  street: 'Voorbeeldkaai 3',
-  postcode: '2000',
-  city: 'Antwerpen',
-  country: 'BE',
-  kvk: '',
-  vatId: 'BE0123456749',
-};
-
-export const AMERICAN_CLIENT: Partial<Client> = {
-  name: 'Harbor Light Inc.',
-  email: 'payables@harborlight.example',
-  street: '100 Sample Avenue',
-  postcode: 'MA 02110',
-  city: 'Boston',
-  country: 'US',
-  kvk: '',
-  vatId: '12-3456789',
 };
 
 export interface SampleInvoiceFields extends Partial<
@@ -103,11 +62,7 @@ function buildManualLine(fields: Partial<ManualLine>, index: number): ManualLine
   return {
     id: `line-${index}`,
     date: '2026-03-12',
-    title: 'Workshop',
-    quantityHundredths: 100,
-    unit: 'piece',
-    priceCents: 10_000,
-    vatRate: 21,
+    ...MANUAL_LINE_FIELDS,
     ...fields,
   };
 }

@@ -1,13 +1,8 @@
+import { AMERICAN_CLIENT, BELGIAN_CLIENT } from '@/dev/sample-data/records';
 import { addDays } from '@/domain/dates';
 import type { InvoiceContent } from '@/types/invoice';
 
-import {
-  AMERICAN_CLIENT,
-  BELGIAN_CLIENT,
-  buildSampleCreditNote,
-  buildSampleInvoice,
-  type SampleInvoiceFields,
-} from './builders';
+import { buildSampleCreditNote, buildSampleInvoice, type SampleInvoiceFields } from './builders';
 
 const MILEAGE = { templateName: 'Kilometers', unit: 'km', priceCents: 23 } as const;
 const WORKBOOKS = {

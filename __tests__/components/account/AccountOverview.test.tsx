@@ -1,10 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { signIn, stubAccountServer } from '@/__tests__/support/account';
 import { addClient } from '@/__tests__/support/factories';
-import { createDevice, signIn, stubAccountServer } from '@/__tests__/support/pro';
+import { createDevice } from '@/__tests__/support/pro';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { buildErrorResponse } from '@/__tests__/support/stub-server';
+import { pressButton } from '@/__tests__/support/user-events';
 import { getProfile } from '@/db/profile';
 import { useSyncStatusStore } from '@/store/sync-status-store';
 

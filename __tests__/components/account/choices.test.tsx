@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressRadio } from '@/__tests__/support/form-events';
-import { createDevice, signIn, stubAccountServer } from '@/__tests__/support/pro';
+import { signIn, stubAccountServer } from '@/__tests__/support/account';
+import { createDevice } from '@/__tests__/support/pro';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { buildPullResponse } from '@/__tests__/support/stub-server';
+import { pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { getProfile } from '@/db/profile';
 import { saveSetting } from '@/services/save-setting';
 

@@ -1,17 +1,17 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createTestDependencies } from '@/__tests__/support/dependencies';
 import {
-  createDevice,
   EMAIL,
   enterCode,
   requestCode,
   signIn,
   stubAccountServer,
-} from '@/__tests__/support/pro';
+} from '@/__tests__/support/account';
+import { createTestDependencies } from '@/__tests__/support/dependencies';
+import { createDevice } from '@/__tests__/support/pro';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { buildErrorResponse, buildPullResponse } from '@/__tests__/support/stub-server';
+import { pressButton } from '@/__tests__/support/user-events';
 import { getProfile } from '@/db/profile';
 import { addSession } from '@/dev/sample-data/account';
 

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderRoutes } from '@/__tests__/support/render-routes';
+import { renderRoutes } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 import { Button } from '@/components/ui/Button';
 
 function ThrowingRoute(): never {

@@ -4,7 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addProfile } from '@/__tests__/support/factories';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 
 async function openUrl(url: string) {
   const dependencies = await createTestDependencies();

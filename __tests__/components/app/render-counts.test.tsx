@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addEntry, addInvoice, addProfile } from '@/__tests__/support/factories';
 import { advanceTimers, renderApp, TABLET_WIDTH } from '@/__tests__/support/render-app';
+import { pressRole } from '@/__tests__/support/user-events';
 import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import { runTransaction } from '@/db/transaction';
@@ -24,11 +25,6 @@ async function listRenderedRows(action: () => unknown) {
   return jest.mocked(RowContent).mock.calls.map(([{ title }]) => title);
 }
 
-async function openTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTimers();
-}
-
 /** Two clients, each with one invoice and two open entries. */
 async function createBusiness() {
   const dependencies = await createTestDependencies();
@@ -47,9 +43,9 @@ async function createBusiness() {
 test('a commit that changes nothing renders nothing in any tab', async () => {
   const { dependencies } = await createBusiness();
   await renderApp({ dependencies });
-  await openTab('Facturen');
-  await openTab('Klanten');
-  await openTab('Meer');
+  await pressRole('tab', 'Facturen');
+  await pressRole('tab', 'Klanten');
+  await pressRole('tab', 'Meer');
   jest.mocked(Text).mockClear();
 
   act(() => runTransaction(dependencies.database, () => {}));
@@ -104,10 +100,10 @@ test('deselecting an entry in the invoice editor renders only its row', async ()
 test('a tab shows a change that was committed while it was hidden', async () => {
   const { dependencies, south } = await createBusiness();
   await renderApp({ dependencies, url: '/clients' });
-  await openTab('Facturen');
+  await pressRole('tab', 'Facturen');
 
   act(() => updateRecord(dependencies, 'client', south.id, { name: 'Zuidwest' }));
-  await openTab('Klanten');
+  await pressRole('tab', 'Klanten');
 
   expect(screen.getByText('Zuidwest')).toBeOnTheScreen();
 });

@@ -59,7 +59,7 @@ describe('a render error', () => {
     expect(screen.getByText('Er ging iets mis')).toBeOnTheScreen();
   });
 
-  test('returns to the app on retry once the fault is gone', async () => {
+  test('returns to the app on retry once the route no longer throws', async () => {
     const database = await renderWithUnreadableClients();
     database.run('ALTER TABLE unreadable_clients RENAME TO clients');
 

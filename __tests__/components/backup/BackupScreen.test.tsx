@@ -4,6 +4,7 @@ import { createBackupText, createTextFile } from '@/__tests__/support/backup';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addInvoice, addProfile } from '@/__tests__/support/factories';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
+import { pressButtonAndRunTask } from '@/__tests__/support/user-events';
 import { listClients } from '@/db/clients';
 
 let backupText: string;
@@ -23,35 +24,30 @@ async function renderBackupScreen(pickedText = backupText) {
   return dependencies;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(100);
-}
-
 test('shares a backup and shows its date', async () => {
   const { shareSheet } = await renderBackupScreen();
 
-  await pressButton('Back-up maken');
+  await pressButtonAndRunTask('Back-up maken');
 
   expect(shareSheet.sharedFiles).toHaveLength(1);
   expect(screen.getByLabelText('Laatste back-up, 10-03-2026, Vandaag om 10:00')).toBeOnTheScreen();
 });
 
-test('says so when the backup cannot be written', async () => {
+test('shows an error when the backup cannot be written', async () => {
   const { files } = await renderBackupScreen();
   jest.spyOn(files, 'createExport').mockImplementation(() => {
     throw new Error('disk full');
   });
 
-  await pressButton('Back-up maken');
+  await pressButtonAndRunTask('Back-up maken');
 
   expect(screen.getByText('De back-up is niet gemaakt')).toBeOnTheScreen();
 });
 
-test('shows what a backup holds before it changes anything', async () => {
+test('shows the contents of a backup before it changes anything', async () => {
   const { database } = await renderBackupScreen();
 
-  await pressButton('Back-up terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
 
   expect(screen.getByLabelText('Facturen, 1')).toBeOnTheScreen();
   expect(listClients(database)).toEqual([]);
@@ -60,8 +56,8 @@ test('shows what a backup holds before it changes anything', async () => {
 test('restores after confirmation', async () => {
   const { database } = await renderBackupScreen();
 
-  await pressButton('Back-up terugzetten');
-  await pressButton('Terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
+  await pressButtonAndRunTask('Terugzetten');
 
   expect(screen.getByText('De back-up is teruggezet')).toBeOnTheScreen();
   expect(listClients(database)).toMatchObject([{ name: 'Studio Noorderlicht' }]);
@@ -69,7 +65,7 @@ test('restores after confirmation', async () => {
 
 test('shows progress while it restores', async () => {
   await renderBackupScreen();
-  await pressButton('Back-up terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
 
   fireEvent.press(screen.getByRole('button', { name: 'Terugzetten' }));
 
@@ -77,12 +73,12 @@ test('shows progress while it restores', async () => {
   await advanceTimers(100);
 });
 
-test('cancelling a restore changes nothing and says so', async () => {
+test('cancelling a restore changes nothing and shows a message', async () => {
   const { database } = await renderBackupScreen();
-  await pressButton('Back-up terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
 
   fireEvent.press(screen.getByRole('button', { name: 'Terugzetten' }));
-  await pressButton('Annuleren');
+  await pressButtonAndRunTask('Annuleren');
 
   expect(screen.getByText('Terugzetten gestopt. Er is niets veranderd.')).toBeOnTheScreen();
   expect(listClients(database)).toEqual([]);
@@ -90,7 +86,7 @@ test('cancelling a restore changes nothing and says so', async () => {
 
 test('a quick action waits until the restore has ended', async () => {
   const { quickActions } = await renderBackupScreen();
-  await pressButton('Back-up terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
 
   fireEvent.press(screen.getByRole('button', { name: 'Terugzetten' }));
   act(() => quickActions.triggerAction('newEntry'));
@@ -106,8 +102,8 @@ test('restoring on a new device leads to Uren', async () => {
   await renderApp({ dependencies });
   testRouter.push('/backup');
 
-  await pressButton('Back-up terugzetten');
-  await pressButton('Terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
+  await pressButtonAndRunTask('Terugzetten');
 
   expect(screen).toHavePathname('/');
 });
@@ -119,7 +115,7 @@ test('warns of an invoice number that the device has too', async () => {
   dependencies.filePicker.result = createTextFile(backupText);
   await renderApp({ dependencies, url: '/backup' });
 
-  await pressButton('Back-up terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
 
   expect(screen.getByText(/andere factuur met nummer 2026-0001/)).toBeOnTheScreen();
 });
@@ -135,7 +131,7 @@ test.each<[string, (text: string) => string]>([
 ])('refuses a file with "%s"', async (expectedTitle, corruptText) => {
   await renderBackupScreen(corruptText(backupText));
 
-  await pressButton('Back-up terugzetten');
+  await pressButtonAndRunTask('Back-up terugzetten');
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });

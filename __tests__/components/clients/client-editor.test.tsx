@@ -2,9 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestDependencies, type TestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addEntry, addProfile, addTemplate } from '@/__tests__/support/factories';
-import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { listClients } from '@/db/clients';
 import { getRecord } from '@/db/records';
 import { listTemplates } from '@/db/templates';
@@ -215,7 +214,7 @@ describe('an existing client', () => {
     expect(listSavedTemplates()).toEqual([]);
   });
 
-  test('offers 0% when it turns out to be a business abroad', async () => {
+  test('offers 0% when it becomes a business abroad', async () => {
     await openClient();
 
     await chooseCountry('Zwitserland');
@@ -239,7 +238,7 @@ test('marks the fields that an invoice is missing, and goes back on save', async
   expect(getSavedClient()).toMatchObject({ street: 'Proefkade 8', city: 'Groningen' });
 });
 
-test('says that a deleted client was not found', async () => {
+test('shows the not-found state for a deleted client', async () => {
   addProfile(dependencies);
   const { id } = addClient(dependencies, { deleted: true });
 

@@ -2,9 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { createTestDependencies, type TestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addEntry, addInvoice, addProfile } from '@/__tests__/support/factories';
-import { fillFields } from '@/__tests__/support/form-events';
 import { renderApp, TABLET_WIDTH } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pressButton } from '@/__tests__/support/user-events';
 import { listClients } from '@/db/clients';
 
 let dependencies: TestDependencies;

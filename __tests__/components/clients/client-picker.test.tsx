@@ -2,9 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { createTestDependencies, type TestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addProfile } from '@/__tests__/support/factories';
-import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pressButton, pressRadio } from '@/__tests__/support/user-events';
 
 let dependencies: TestDependencies;
 

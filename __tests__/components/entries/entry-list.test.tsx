@@ -1,10 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createBusiness } from '@/__tests__/support/entries';
+import { createBusiness } from '@/__tests__/support/business';
 import { addClient, addConcept, addEntry, addInvoice } from '@/__tests__/support/factories';
-import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { renderApp, TABLET_WIDTH } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pressButton, pressRadio } from '@/__tests__/support/user-events';
 import * as entryListScreen from '@/components/entries/EntryListScreen';
 import * as listRow from '@/components/ui/ListRow';
 
@@ -72,7 +71,7 @@ test('clears a filter that would hide the saved entry', async () => {
   expect(screen.getByRole('button', { name: /^De Linde, .*3,00 uur/ })).toBeOnTheScreen();
 });
 
-test('leads to the concept that holds every unbilled entry', async () => {
+test('leads to the concept that reserves every unbilled entry', async () => {
   const { dependencies, client } = await createBusiness();
   addEntry(dependencies, client);
   const concept = addConcept(dependencies, client);

@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { createBusiness, listEntries, NIGHT_SHIFT } from '@/__tests__/support/entries';
+import { createBusiness } from '@/__tests__/support/business';
+import { listEntries, NIGHT_SHIFT } from '@/__tests__/support/entries';
 import {
   addClient,
   addConcept,
@@ -8,9 +9,8 @@ import {
   addInvoice,
   addTemplate,
 } from '@/__tests__/support/factories';
-import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { updateRecord } from '@/services/save-records';
 
 async function openEntry(fields = {}) {

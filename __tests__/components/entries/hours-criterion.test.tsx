@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createBusiness } from '@/__tests__/support/entries';
+import { createBusiness } from '@/__tests__/support/business';
 import { addEntry } from '@/__tests__/support/factories';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 
 test('counts billable and non-billable hours, and no other unit', async () => {
   const { dependencies, client } = await createBusiness();
@@ -39,7 +39,7 @@ test('is met at exactly 1,225 hours', async () => {
   expect(screen.getByText('Gehaald')).toBeOnTheScreen();
 });
 
-test('gives no weekly figure that nobody could work', async () => {
+test('omits a weekly figure above 80 hours', async () => {
   const { dependencies, client } = await createBusiness({ now: '2026-11-01T12:00:00Z' });
   addEntry(dependencies, client);
 

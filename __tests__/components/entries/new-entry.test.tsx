@@ -1,17 +1,11 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
-import {
-  createBusiness,
-  enterRange,
-  listEntries,
-  NIGHT_SHIFT,
-  pickValue,
-} from '@/__tests__/support/entries';
+import { enterRange, listEntries, NIGHT_SHIFT } from '@/__tests__/support/entries';
 import { addClient, addEntry, addProfile, addTemplate } from '@/__tests__/support/factories';
-import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pickValue, pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { updateRecord } from '@/services/save-records';
 
 test('saves typed hours at the default template for today', async () => {
@@ -72,7 +66,7 @@ test('closes an untouched form without asking', async () => {
   expect(screen).toHavePathname('/');
 });
 
-test('a template brings the times of its last entry', async () => {
+test('a template pre-fills the times of its last entry', async () => {
   const { dependencies, client } = await createBusiness();
   const night = addTemplate(dependencies, client, { name: 'Nachtdienst' });
   addEntry(dependencies, client, { ...NIGHT_SHIFT, templateId: night.id, date: '2026-03-01' });
@@ -107,7 +101,7 @@ test('kilometres have no time range', async () => {
   expect(screen.getByText('€ 14,72')).toBeOnTheScreen();
 });
 
-test('another client brings its default template', async () => {
+test('another client selects its default template', async () => {
   const { dependencies, client } = await createBusiness();
   const other = addClient(dependencies, { name: 'De Linde' }, { priceCents: 5000 });
   await renderApp({ dependencies, url: `/entry/new?clientId=${client.id}` });
@@ -193,7 +187,7 @@ describe('a time range', () => {
     expect(listEntries(dependencies)).toMatchObject([{ quantityHundredths: 2400 }]);
   });
 
-  test('that overlaps last night is pointed out and can be saved', async () => {
+  test('that overlaps last night gets a warning and can be saved', async () => {
     const { dependencies, client } = await createBusiness();
     addEntry(dependencies, client, { ...NIGHT_SHIFT, date: '2026-03-09' });
     await renderApp({ dependencies, url: '/entry/new' });

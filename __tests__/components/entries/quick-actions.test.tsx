@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { createBusiness } from '@/__tests__/support/entries';
+import { createBusiness } from '@/__tests__/support/business';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
 import { startTimer } from '@/services/entries/timer';
 

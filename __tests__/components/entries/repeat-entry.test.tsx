@@ -1,9 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createBusiness, listEntries, NIGHT_SHIFT } from '@/__tests__/support/entries';
+import { createBusiness } from '@/__tests__/support/business';
+import { listEntries, NIGHT_SHIFT } from '@/__tests__/support/entries';
 import { addEntry, addInvoice } from '@/__tests__/support/factories';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 
 async function repeatOnDays(...days: string[]) {
   await pressButton('Uren herhalen');
@@ -70,7 +71,7 @@ test('undo removes every repetition', async () => {
   expect(listEntries(dependencies)).toMatchObject([{ date: '2027-03-01' }]);
 });
 
-test('points out a repetition that overlaps', async () => {
+test('warns of a repetition that overlaps', async () => {
   await renderNightShift();
 
   await repeatOnDays('ma 01-03-2027, al geschreven');

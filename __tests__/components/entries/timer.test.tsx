@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createBusiness, listEntries, pickValue } from '@/__tests__/support/entries';
+import { createBusiness } from '@/__tests__/support/business';
+import { listEntries } from '@/__tests__/support/entries';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { pickValue, pressButton } from '@/__tests__/support/user-events';
 import { getRunningTimer, startTimer } from '@/services/entries/timer';
 
 /** 09:00 in Amsterdam. */

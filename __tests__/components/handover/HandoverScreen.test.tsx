@@ -2,7 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addEntry, addInvoice, addProfile } from '@/__tests__/support/factories';
-import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
+import { renderApp } from '@/__tests__/support/render-app';
+import { pressButtonAndRunTask } from '@/__tests__/support/user-events';
 import type { Client } from '@/types/records';
 
 async function renderHandover(clientFields: Partial<Client> = {}) {
@@ -14,16 +15,11 @@ async function renderHandover(clientFields: Partial<Client> = {}) {
   return dependencies;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTimers(100);
-}
-
 test('shares the ZIP of the chosen quarter', async () => {
   const { shareSheet } = await renderHandover();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Q1' }));
-  await pressButton('Zipbestand delen');
+  await pressButtonAndRunTask('Zipbestand delen');
 
   expect(shareSheet.sharedFiles).toMatchObject([{ name: 'Administratie 2026 Q1.zip' }]);
 });
@@ -31,7 +27,7 @@ test('shares the ZIP of the chosen quarter', async () => {
 test('offers a year that has only hours', async () => {
   await renderHandover();
 
-  await pressButton('2024');
+  await pressButtonAndRunTask('2024');
 
   expect(screen.getByText('1 urenregel')).toBeOnTheScreen();
 });
@@ -48,11 +44,11 @@ test('offers no ZIP for an empty period', async () => {
 test('names a missing e-invoice before sharing', async () => {
   const { shareSheet } = await renderHandover({ kvk: '' });
 
-  await pressButton('Zipbestand delen');
+  await pressButtonAndRunTask('Zipbestand delen');
   expect(screen.getByText(/ontbreekt het KvK-nummer van de klant/)).toBeOnTheScreen();
   expect(shareSheet.sharedFiles).toEqual([]);
 
-  await pressButton('Toch delen');
+  await pressButtonAndRunTask('Toch delen');
   expect(shareSheet.sharedFiles).toHaveLength(1);
 });
 
@@ -61,17 +57,17 @@ test('cancelling shares nothing and leaves no file', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Zipbestand delen' }));
   expect(screen.getByRole('progressbar')).toBeOnTheScreen();
-  await pressButton('Annuleren');
+  await pressButtonAndRunTask('Annuleren');
 
   expect(shareSheet.sharedFiles).toEqual([]);
   expect(files.listFileNames()).toEqual([]);
 });
 
-test('says so when printing fails', async () => {
+test('shows an error when printing fails', async () => {
   const { printer } = await renderHandover();
   jest.spyOn(printer, 'printToPdf').mockRejectedValueOnce(new Error('disk full'));
 
-  await pressButton('Zipbestand delen');
+  await pressButtonAndRunTask('Zipbestand delen');
 
   expect(screen.getByText('Het zipbestand is niet gedeeld')).toBeOnTheScreen();
 });

@@ -1,14 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { addConcept, addEntry, addInvoice } from '@/__tests__/support/factories';
-import {
-  addManualLine,
-  createBusiness,
-  getPreviewText,
-  pressButton,
-  previewAndSend,
-} from '@/__tests__/support/invoice-editor';
+import { addManualLine, getPreviewText, previewAndSend } from '@/__tests__/support/invoice-editor';
 import { advanceTimers, renderApp, TABLET_WIDTH } from '@/__tests__/support/render-app';
+import { pressButton } from '@/__tests__/support/user-events';
 import { listConcepts } from '@/db/concepts';
 import { getLastSequence } from '@/db/counters';
 import { getEntryStatus } from '@/db/entries';
@@ -77,7 +73,7 @@ test('deleting a concept reopens its entries', async () => {
   expect(getEntryStatus(dependencies.database, entry.id)).toBe('open');
 });
 
-test('a reopened concept lists later entries unticked', async () => {
+test('a reopened concept lists later entries deselected', async () => {
   const { dependencies, client } = await createBusinessWithEntry();
   const concept = addConcept(dependencies, client);
   addEntry(dependencies, client, { date: '2026-03-09' });
@@ -121,7 +117,7 @@ test('a concept whose number is taken gets the next one after confirmation', asy
   expect(getPreviewText()).toContain('2026-0008');
 });
 
-test('a new invoice leads to the concept that holds the client’s entries', async () => {
+test('a new invoice leads to the concept that reserves the client’s entries', async () => {
   const { dependencies, client } = await createBusinessWithEntry();
   const concept = addConcept(dependencies, client);
   await renderApp({ dependencies, url: '/invoice/new' });

@@ -1,24 +1,21 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addEntry, addProfile, buildEntry } from '@/__tests__/support/factories';
-import {
-  createBusiness,
-  getTotalLabel,
-  pressButton,
-  pressRole,
-} from '@/__tests__/support/invoice-editor';
+import { getTotalLabel } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
+import { pressButton, pressRadio, pressRole } from '@/__tests__/support/user-events';
 import { saveRecords, updateRecord } from '@/services/save-records';
 
 async function renderWithEntries(dates: string[], profileFields = {}) {
-  const { dependencies, client } = await createBusiness(profileFields);
+  const { dependencies, client } = await createBusiness({ profile: profileFields });
   const entries = dates.map((date) => addEntry(dependencies, client, { date }));
   await renderApp({ dependencies, url: '/invoice/new' });
   return { dependencies, entries };
 }
 
-test('unticking an entry lowers the total', async () => {
+test('deselecting an entry lowers the total', async () => {
   await renderWithEntries(['2026-03-02', '2026-03-03']);
 
   await pressRole('checkbox', /02-03-2026/);
@@ -48,7 +45,7 @@ test('a VAT rate applies to one line', async () => {
   await renderWithEntries(['2026-03-02', '2026-03-03']);
 
   await pressButton(/^Btw 21%.*02-03-2026/);
-  await pressRole('radio', /^9%/);
+  await pressRadio(/^9%/);
 
   expect(getTotalLabel()).toBe('Totaal, € 1.472,00, waarvan € 192,00 btw');
 });
@@ -58,15 +55,15 @@ test('a VAT rate can apply to all selected entries', async () => {
 
   await pressButton(/^Btw 21%.*02-03-2026/);
   await pressRole('switch', 'Voor alle gekozen uren');
-  await pressRole('radio', /^0%/);
+  await pressRadio(/^0%/);
 
   expect(getTotalLabel()).toBe('Totaal, € 1.280,00, zonder btw');
 });
 
-test('an entry has its chosen VAT rate again when it is ticked again', async () => {
+test('an entry has its chosen VAT rate again when it is selected again', async () => {
   await renderWithEntries(['2026-03-02', '2026-03-03']);
   await pressButton(/^Btw 21%.*02-03-2026/);
-  await pressRole('radio', /^9%/);
+  await pressRadio(/^9%/);
 
   await pressButton('Niets kiezen');
   await pressButton('Alles kiezen');
@@ -101,13 +98,13 @@ test('refuses 2,001 entries, and renders only the visible ones', async () => {
   expect(screen.getAllByLabelText(/^Consultancy, /).length).toBeLessThan(100);
 });
 
-test('choosing another client ticks that client’s entries', async () => {
+test('choosing another client selects that client’s entries', async () => {
   const { dependencies, client } = await createBusiness();
   addEntry(dependencies, addClient(dependencies, { name: 'De Linde', paymentTermDays: 30 }));
   await renderApp({ dependencies, url: `/invoice/new?clientId=${client.id}` });
 
   await pressButton('Klant, Studio Noorderlicht');
-  await pressRole('radio', 'De Linde');
+  await pressRadio('De Linde');
 
   expect(screen.getByRole('checkbox')).toBeChecked();
   expect(screen.getByLabelText('Vervaldatum, 09-04-2026')).toBeOnTheScreen();

@@ -1,15 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { addEntry } from '@/__tests__/support/factories';
-import {
-  addManualLine,
-  createBusiness,
-  getPreviewText,
-  getTotalLabel,
-  pressButton,
-  pressRole,
-} from '@/__tests__/support/invoice-editor';
+import { addManualLine, getPreviewText, getTotalLabel } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
+import { pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { updateRecord } from '@/services/save-records';
 
 async function renderEditor(clientFields = {}) {
@@ -23,7 +18,7 @@ test('a discount needs no minus sign', async () => {
   await renderEditor();
 
   await pressButton('Regel toevoegen');
-  await pressRole('radio', 'Korting');
+  await pressRadio('Korting');
   fireEvent.changeText(screen.getByLabelText('Omschrijving'), 'Vaste klant');
   fireEvent.changeText(screen.getByLabelText('Prijs per stuk'), '40');
   await pressButton('Toevoegen');
@@ -77,9 +72,9 @@ test('the chosen reason for 0% and the reverse-charged rate reach the document',
   await addManualLine({ title: 'Montage', price: '100', vatRate: 0 });
 
   await pressButton('Reden voor 0%, Nultarief');
-  await pressRole('radio', /^Btw verlegd/);
+  await pressRadio(/^Btw verlegd/);
   await pressButton('Verlegd tarief, 21%');
-  await pressRole('radio', /^9%/);
+  await pressRadio(/^9%/);
   await pressButton('Voorbeeld');
 
   expect(getPreviewText()).toMatch(/btw verlegd.*9%/i);
@@ -90,7 +85,7 @@ test('the KOR as a reason is refused beside a line with VAT', async () => {
   await addManualLine({ title: 'Montage', price: '100', vatRate: 0 });
 
   await pressButton(/^Reden voor 0%/);
-  await pressRole('radio', /^Kleineondernemersregeling/);
+  await pressRadio(/^Kleineondernemersregeling/);
 
   expect(screen.getByText(/^Onder de KOR reken je geen btw/)).toBeOnTheScreen();
 });
@@ -135,7 +130,7 @@ test.each([
   await pressButton('Regel toevoegen');
   fireEvent.changeText(screen.getByLabelText('Omschrijving'), title);
 
-  await pressRole('radio', 'Korting');
+  await pressRadio('Korting');
 
   expect(screen.getByLabelText('Omschrijving')).toHaveDisplayValue(expected);
 });

@@ -1,14 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { addEntry, addInvoice } from '@/__tests__/support/factories';
-import {
-  createBusiness,
-  getPreviewText,
-  pickDate,
-  pressButton,
-  typeSequence,
-} from '@/__tests__/support/invoice-editor';
+import { getPreviewText, typeSequence } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
+import { pickValue, pressButton } from '@/__tests__/support/user-events';
 
 async function renderEditor({ hasInvoice }: { hasInvoice: boolean }) {
   const { dependencies, client } = await createBusiness();
@@ -55,7 +51,7 @@ test('the very first invoice may start at any number without a notice', async ()
 test('a date before the previous invoice gets a notice', async () => {
   await renderEditor({ hasInvoice: true });
 
-  await pickDate('Factuurdatum', '2026-03-01');
+  await pickValue('Factuurdatum', '2026-03-01');
 
   expect(screen.getByText(/vóór die van factuur 2026-0001/)).toBeOnTheScreen();
 });
@@ -63,23 +59,23 @@ test('a date before the previous invoice gets a notice', async () => {
 test('the due date follows the invoice date', async () => {
   await renderEditor({ hasInvoice: false });
 
-  await pickDate('Factuurdatum', '2026-03-20');
+  await pickValue('Factuurdatum', '2026-03-20');
 
   expect(screen.getByLabelText('Vervaldatum, 03-04-2026')).toBeOnTheScreen();
 });
 
 test('an edited due date no longer follows', async () => {
   await renderEditor({ hasInvoice: false });
-  await pickDate('Vervaldatum', '2026-04-30');
+  await pickValue('Vervaldatum', '2026-04-30');
 
-  await pickDate('Factuurdatum', '2026-03-20');
+  await pickValue('Factuurdatum', '2026-03-20');
 
   expect(screen.getByLabelText('Vervaldatum, 30-04-2026')).toBeOnTheScreen();
 });
 
 test('a due date before the invoice date blocks the preview', async () => {
   await renderEditor({ hasInvoice: false });
-  await pickDate('Vervaldatum', '2026-03-01');
+  await pickValue('Vervaldatum', '2026-03-01');
   expect(screen.getByText(/^Kies een vervaldatum op of na/)).toBeOnTheScreen();
 
   await pressButton('Voorbeeld');

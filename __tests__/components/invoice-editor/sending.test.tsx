@@ -1,20 +1,16 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { addEntry, addInvoice } from '@/__tests__/support/factories';
-import {
-  addManualLine,
-  createBusiness,
-  getPreviewText,
-  pressButton,
-  previewAndSend,
-} from '@/__tests__/support/invoice-editor';
+import { addManualLine, getPreviewText, previewAndSend } from '@/__tests__/support/invoice-editor';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
+import { pressButton } from '@/__tests__/support/user-events';
 import { getLastSequence } from '@/db/counters';
 import { updateRecord } from '@/services/save-records';
 
 async function renderEditor(profileFields = {}) {
-  const { dependencies, client } = await createBusiness(profileFields);
+  const { dependencies, client } = await createBusiness({ profile: profileFields });
   const entry = addEntry(dependencies, client);
   await renderApp({ dependencies, url: '/invoice/new' });
   return { dependencies, client, entry };
@@ -96,7 +92,7 @@ test('a preview whose entries were all billed meanwhile cannot be sent', async (
   expect(screen.queryByRole('button', { name: 'Verstuur' })).toBeNull();
 });
 
-test('a missing profile field is filled in on the way, with nothing lost', async () => {
+test('a missing profile field is filled in without losing the draft', async () => {
   const { dependencies } = await renderEditor({ iban: '' });
   await addManualLine({ title: 'Boek', price: '20' });
   await previewAndSend();
@@ -151,7 +147,7 @@ test('a failed PDF leaves the invoice sent and shareable', async () => {
   expect(dependencies.shareSheet.sharedFiles).toHaveLength(1);
 });
 
-test('a failed write sends nothing and says so', async () => {
+test('a failed write sends nothing and shows a message', async () => {
   const { dependencies } = await renderEditor();
   dependencies.database.run('pragma query_only = on');
 

@@ -1,16 +1,11 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
+import { createBusiness } from '@/__tests__/support/business';
 import { addConcept, addEntry } from '@/__tests__/support/factories';
-import {
-  addManualLine,
-  createBusiness,
-  getTotalLabel,
-  pressButton,
-  pressRole,
-  previewAndSend,
-} from '@/__tests__/support/invoice-editor';
+import { addManualLine, getTotalLabel, previewAndSend } from '@/__tests__/support/invoice-editor';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
+import { pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { getProfile } from '@/db/profile';
 import { updateRecord } from '@/services/save-records';
 
@@ -18,7 +13,9 @@ const TOTAL_WITH_VAT = '€ 25.410,00, waarvan € 4.410,00 btw';
 
 /** Opens an unsaved invoice of € 21.000 under the KOR. */
 async function openLargeInvoice() {
-  const { dependencies, client } = await createBusiness({ vatStatus: 'smallBusiness' });
+  const { dependencies, client } = await createBusiness({
+    profile: { vatStatus: 'smallBusiness' },
+  });
   await renderApp({ dependencies, url: '/invoice/new' });
   await addManualLine({ title: 'Webshop', price: '21.000' });
   return { dependencies, client };
@@ -27,7 +24,7 @@ async function openLargeInvoice() {
 async function saveStandardStatus() {
   act(() => router.push('/profile'));
   await advanceTimers();
-  await pressRole('radio', /^Ik reken btw/);
+  await pressRadio(/^Ik reken btw/);
   await pressButton('Opslaan');
 }
 
@@ -52,7 +49,9 @@ describe('choosing VAT at the KOR limit', () => {
   });
 
   test('adds VAT to a previewed concept', async () => {
-    const { dependencies, client } = await createBusiness({ vatStatus: 'smallBusiness' });
+    const { dependencies, client } = await createBusiness({
+      profile: { vatStatus: 'smallBusiness' },
+    });
     const line = { id: 'line', date: '2026-03-10', title: 'Webshop', unit: 'piece' } as const;
     const concept = addConcept(dependencies, client, {
       manualLines: [{ ...line, quantityHundredths: 100, priceCents: 2_100_000, vatRate: 0 }],
@@ -87,7 +86,9 @@ describe('leaving the KOR in the profile', () => {
 });
 
 test('a change of VAT status is reported with the new total, and nothing else', async () => {
-  const { dependencies, client } = await createBusiness({ vatStatus: 'smallBusiness' });
+  const { dependencies, client } = await createBusiness({
+    profile: { vatStatus: 'smallBusiness' },
+  });
   addEntry(dependencies, client);
   await renderApp({ dependencies, url: '/invoice/new' });
   await pressButton('Voorbeeld');

@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { addInvoice } from '@/__tests__/support/factories';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { createSentInvoice } from '@/__tests__/support/sent-invoice';
+import { pressButton } from '@/__tests__/support/user-events';
 import { listConcepts } from '@/db/concepts';
 import { getEntryStatus } from '@/db/entries';
 import { listCreditNotes } from '@/db/invoices';
@@ -78,7 +78,7 @@ describe('the preview', () => {
     ]);
   });
 
-  test('says so when another device credited the invoice first', async () => {
+  test('shows a refusal when another device credited the invoice first', async () => {
     const { dependencies, invoice } = await openPreview();
     mockSyncBeforeSend.mockImplementationOnce(
       async () => void createCreditNote(dependencies, invoice.id),

@@ -1,10 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 import { strFromU8 } from 'fflate';
 
-import { fillFields } from '@/__tests__/support/form-events';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { createSentInvoice } from '@/__tests__/support/sent-invoice';
+import { fillFields, pressButton } from '@/__tests__/support/user-events';
 
 const SHARE_UBL = 'Deel als e-factuur (UBL)';
 

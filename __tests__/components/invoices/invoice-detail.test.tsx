@@ -1,18 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { addInvoice, buildManualLine } from '@/__tests__/support/factories';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { createSentInvoice } from '@/__tests__/support/sent-invoice';
+import { pickValue, pressButton } from '@/__tests__/support/user-events';
 import { getInvoice } from '@/db/invoices';
 import { setPaidOn } from '@/services/invoices/invoice-state';
 import { saveRecords } from '@/services/save-records';
-
-async function markPaid(date: string) {
-  await pressButton('Markeer betaald');
-  fireEvent(screen.getByTestId('date-time-picker'), 'change', date);
-  await pressButton('Klaar');
-}
 
 test('shows the lines and the totals', async () => {
   const { dependencies, url } = await createSentInvoice();
@@ -59,7 +53,7 @@ test('marks the invoice as paid on the chosen date', async () => {
   const { dependencies, invoice, url } = await createSentInvoice({ invoiceDate: '2026-03-01' });
   await renderApp({ dependencies, url });
 
-  await markPaid('2026-03-08');
+  await pickValue('Markeer betaald', '2026-03-08');
 
   expect(getInvoice(dependencies.database, invoice.id)?.paidOn).toBe('2026-03-08');
   expect(screen.getByText('Betaald')).toBeOnTheScreen();
@@ -68,7 +62,7 @@ test('marks the invoice as paid on the chosen date', async () => {
 test('undoes a payment from the toast', async () => {
   const { dependencies, url } = await createSentInvoice();
   await renderApp({ dependencies, url });
-  await markPaid('2026-03-10');
+  await pickValue('Markeer betaald', '2026-03-10');
 
   await pressButton('Ongedaan maken');
 
@@ -89,7 +83,7 @@ test('refuses a payment date in the future', async () => {
   const { dependencies, invoice, url } = await createSentInvoice();
   await renderApp({ dependencies, url });
 
-  await markPaid('2026-03-11');
+  await pickValue('Markeer betaald', '2026-03-11');
 
   expect(screen.getByText('Die datum moet nog komen')).toBeOnTheScreen();
   expect(getInvoice(dependencies.database, invoice.id)?.paidOn).toBeNull();
@@ -130,7 +124,7 @@ test('names the number that a renumbered invoice replaces', async () => {
   expect(screen.getByText(/Dit nummer vervangt 2026-0001/)).toBeOnTheScreen();
 });
 
-test('says so when the invoice does not exist', async () => {
+test('shows the not-found state for an unknown invoice', async () => {
   const { dependencies } = await createSentInvoice();
 
   await renderApp({ dependencies, url: '/invoice/unknown' });

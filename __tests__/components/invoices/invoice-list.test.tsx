@@ -4,15 +4,15 @@ import { AppState } from 'react-native';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
 import { addConcept, addEntry, addInvoice, addProfile } from '@/__tests__/support/factories';
 import { renderApp, TABLET_WIDTH } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { createSentInvoice } from '@/__tests__/support/sent-invoice';
+import { pressButton } from '@/__tests__/support/user-events';
 import { INVOICE_PAGE_SIZE } from '@/services/invoices/invoice-list';
 import { setPaidOn } from '@/services/invoices/invoice-state';
 import { updateRecord } from '@/services/save-records';
 
 const url = '/invoices';
 
-test('invites a new user to make a first invoice', async () => {
+test('shows the empty state without invoices', async () => {
   const dependencies = await createTestDependencies();
   addProfile(dependencies);
   await renderApp({ dependencies, url });

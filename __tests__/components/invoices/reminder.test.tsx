@@ -1,9 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { fillFields } from '@/__tests__/support/form-events';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
 import { createSentInvoice } from '@/__tests__/support/sent-invoice';
+import { fillFields, pressButton } from '@/__tests__/support/user-events';
 import { getInvoice } from '@/db/invoices';
 import { updateRecord } from '@/services/save-records';
 
@@ -67,7 +66,7 @@ test('the invoice shows when it was last reminded', async () => {
   expect(screen.getByText(/Laatst herinnerd op 10-03-2026/)).toBeOnTheScreen();
 });
 
-test('a cancelled mail does not count', async () => {
+test('a cancelled mail records no reminder', async () => {
   const sent = await createOverdueInvoice();
   sent.dependencies.mailer.result = 'cancelled';
   await openReminder(sent);

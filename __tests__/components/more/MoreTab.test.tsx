@@ -56,7 +56,7 @@ test('Logo leads a Pro user to the logo', async () => {
   expect(screen).toHavePathname('/logo');
 });
 
-test('points out an incomplete profile', async () => {
+test('warns of an incomplete profile', async () => {
   await renderMore({ profile: { iban: '' } });
 
   expect(screen.getByText('Vul in voor je eerste factuur')).toBeOnTheScreen();

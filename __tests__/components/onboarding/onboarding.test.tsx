@@ -2,9 +2,8 @@ import { act, screen, testRouter } from 'expo-router/testing-library';
 
 import { createTestDependencies, type TestDependencies } from '@/__tests__/support/dependencies';
 import { addProfile } from '@/__tests__/support/factories';
-import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { getProfile } from '@/db/profile';
 import { EMPTY_PROFILE } from '@/domain/empty-profile';
 import { deleteAllData } from '@/services/data/delete-all-data';
@@ -16,7 +15,7 @@ beforeEach(async () => {
   dependencies = await createTestDependencies();
 });
 
-test('starts the first launch with the welcome and no tabs', async () => {
+test('starts the first launch with the welcome screen and no tabs', async () => {
   await renderApp({ dependencies });
 
   expect(screen.getByText('Welkom bij Notuur')).toBeOnTheScreen();

@@ -2,15 +2,16 @@ import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { createTestDependencies } from '@/__tests__/support/dependencies';
-import { createDevice, LOGO } from '@/__tests__/support/pro';
+import { createDevice } from '@/__tests__/support/pro';
 import { renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 import { getProfile } from '@/db/profile';
+import { SAMPLE_LOGO } from '@/dev/sample-data/records';
 import { saveLogo } from '@/services/pro/logo';
 
 async function renderLogo({ hasLogo = false } = {}) {
   const dependencies = await createDevice('active');
-  if (hasLogo) saveLogo(dependencies, LOGO);
+  if (hasLogo) saveLogo(dependencies, SAMPLE_LOGO);
   await renderApp({ dependencies, url: '/logo' });
   return dependencies;
 }
@@ -35,11 +36,11 @@ test('without a profile it leads to the profile', async () => {
 
 test('a picked logo is saved and previewed', async () => {
   const { database, logoPicker } = await renderLogo();
-  logoPicker.result = { status: 'picked', ...LOGO };
+  logoPicker.result = { status: 'picked', ...SAMPLE_LOGO };
 
   await pressButton('Kies een logo');
 
-  expect(getProfile(database)?.logoHash).toBe(LOGO.hash);
+  expect(getProfile(database)?.logoHash).toBe(SAMPLE_LOGO.hash);
   expect(screen.getByLabelText('Voorbeeld van een factuur met je logo')).toBeOnTheScreen();
 });
 
@@ -50,7 +51,7 @@ test('an unreadable image is explained and keeps the logo', async () => {
   await pressButton('Kies een ander logo');
 
   expect(screen.getByText('Deze afbeelding is niet opgeslagen')).toBeOnTheScreen();
-  expect(getProfile(database)?.logoHash).toBe(LOGO.hash);
+  expect(getProfile(database)?.logoHash).toBe(SAMPLE_LOGO.hash);
 });
 
 test('a denied permission leads to the system settings', async () => {

@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
+import { spyOnAppState } from '@/__tests__/support/app-state';
 import type { TestDependencies } from '@/__tests__/support/dependencies';
-import { createDevice, spyOnAppState } from '@/__tests__/support/pro';
+import { createDevice } from '@/__tests__/support/pro';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 import type { FakeBillingState } from '@/dev/fake-billing';
 import { saveSetting } from '@/services/save-setting';
 
@@ -142,7 +143,7 @@ test("opens the store's subscription page", async () => {
   expect(openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });
 
-test('points someone who paid elsewhere to signing in', async () => {
+test('offers a sign-in for a purchase on another platform', async () => {
   await renderPro();
 
   await pressButton('Elders al betaald? Log in');

@@ -4,9 +4,8 @@ import { TextInput } from 'react-native';
 
 import { createTestDependencies, type TestDependencies } from '@/__tests__/support/dependencies';
 import { addClient, addEntry, addProfile } from '@/__tests__/support/factories';
-import { fillFields, pressRadio } from '@/__tests__/support/form-events';
 import { advanceTimers, renderApp } from '@/__tests__/support/render-app';
-import { pressButton } from '@/__tests__/support/render-routes';
+import { fillFields, pressButton, pressRadio } from '@/__tests__/support/user-events';
 import { getProfile } from '@/db/profile';
 import { listTemplates } from '@/db/templates';
 import { updateRecord } from '@/services/save-records';

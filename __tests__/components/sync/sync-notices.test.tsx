@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { addConcept, addEntry, addInvoice } from '@/__tests__/support/factories';
@@ -13,6 +13,7 @@ import {
   REJECTION,
   setPushResults,
 } from '@/__tests__/support/sync-fixtures';
+import { pressButton } from '@/__tests__/support/user-events';
 import { getConcept, listConcepts } from '@/db/concepts';
 import { countPendingChanges } from '@/db/pending-changes';
 import { getRecord } from '@/db/records';
@@ -20,17 +21,12 @@ import { createCreditNote } from '@/services/invoices/credit-invoice';
 import { updateRecord } from '@/services/save-records';
 import { runSync } from '@/services/sync/run-sync';
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTimers();
-}
-
 async function openNotice(dependencies: Parameters<typeof renderApp>[0]['dependencies']) {
   await renderApp({ dependencies });
   await pressButton('Bekijken');
 }
 
-test('shows no banner when all is well', async () => {
+test('shows no banner without a sync problem', async () => {
   const { device } = await createSyncedDevice();
 
   await renderApp({ dependencies: device });

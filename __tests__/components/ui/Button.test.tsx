@@ -1,4 +1,5 @@
-import { pressButton, renderRoutes } from '@/__tests__/support/render-routes';
+import { renderRoutes } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 import { Button } from '@/components/ui/Button';
 
 async function pressTwice(onPress: () => Promise<void>) {

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton, renderRoutes } from '@/__tests__/support/render-routes';
+import { renderRoutes } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { type DialogApi, useDialog } from '@/hooks/use-dialog';

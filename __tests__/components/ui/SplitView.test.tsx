@@ -3,7 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 
 import { PHONE_WIDTH, setWindowWidth, TABLET_WIDTH } from '@/__tests__/support/render-app';
-import { pressButton, renderRoutes } from '@/__tests__/support/render-routes';
+import { renderRoutes } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { SplitView } from '@/components/ui/SplitView';

@@ -2,7 +2,8 @@ import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTimers } from '@/__tests__/support/render-app';
-import { pressButton, renderRoutes } from '@/__tests__/support/render-routes';
+import { renderRoutes } from '@/__tests__/support/render-routes';
+import { pressButton } from '@/__tests__/support/user-events';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/hooks/use-toast';
 

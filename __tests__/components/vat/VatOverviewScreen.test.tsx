@@ -94,7 +94,7 @@ test('shares the overview as a PDF', async () => {
   expect(shareSheet.sharedFiles).toMatchObject([{ name: 'Btw-overzicht 2026.pdf' }]);
 });
 
-test('says so when the export fails', async () => {
+test('shows an error when the export fails', async () => {
   const { printer } = await renderOverview();
   jest.spyOn(printer, 'printToPdf').mockRejectedValueOnce(new Error('disk full'));
 

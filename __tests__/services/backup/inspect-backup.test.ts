@@ -3,12 +3,12 @@ import {
   createBackupText,
   createTextFile,
   listItems,
-  LOGO,
   repairChecksum,
 } from '@/__tests__/support/backup';
 import { createTestDependencies, DEFAULT_NOW } from '@/__tests__/support/dependencies';
 import { addClient, addEntry, addInvoice, addProfile } from '@/__tests__/support/factories';
 import { storeLogo } from '@/db/logos';
+import { SAMPLE_LOGO } from '@/dev/sample-data/records';
 import { MAX_BACKUP_BYTES } from '@/domain/limits';
 import { inspectBackup } from '@/services/backup/inspect-backup';
 import { restoreBackup } from '@/services/backup/restore-backup';
@@ -20,7 +20,7 @@ async function createDevice() {
   addEntry(device, client, { description: 'Analyse' });
   addEntry(device, client, { deleted: true });
   addInvoice(device, client);
-  storeLogo(device.database, LOGO);
+  storeLogo(device.database, SAMPLE_LOGO);
   return device;
 }
 
@@ -90,7 +90,7 @@ describe.each<[string, string, (text: string) => string]>([
   ],
   ['a wrong invoice total', 'damaged', replaceValid('"totalCents":77440', '"totalCents":77441')],
   ['a wrong invoice number', 'damaged', replaceValid('"number":"2026-0001"', '"number":"7"')],
-  ['a logo with a wrong hash', 'damaged', replaceValid(LOGO.hash, '0'.repeat(64))],
+  ['a logo with a wrong hash', 'damaged', replaceValid(SAMPLE_LOGO.hash, '0'.repeat(64))],
 ])('%s', (_name, refusal, corruptText) => {
   async function createCorruptFile() {
     return createTextFile(corruptText(await createBackupText(await createDevice())));
