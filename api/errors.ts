@@ -3,7 +3,7 @@ import type { AxiosError } from 'axios';
 import type { components } from './schema.generated';
 
 /** The codes that the app acts on. The server may send others. */
-export type ApiErrorCode =
+type ApiErrorCode =
   | 'invalid'
   | 'throttled'
   | 'code_incorrect'

@@ -1,5 +1,5 @@
+import { ApiError } from '@/api/errors';
 import { t } from '@/locales/i18n';
-import { ApiError } from '@/services/account/errors';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '@/api/errors';
 import { usePendingState } from '@/hooks/use-pending-state';
 import { useToast } from '@/hooks/use-toast';
-import { getErrorCode } from '@/services/account/errors';
 
 import { describeServerError } from './describe-server-error';
 import { useAccountActions } from './use-account-actions';

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
+import { getErrorCode } from '@/api/errors';
 import { emailFormSchema, type EmailFormValues } from '@/domain/schemas/email';
-import { getErrorCode } from '@/services/account/errors';
 
 import { describeServerError } from './describe-server-error';
 import { useAccountActions } from './use-account-actions';

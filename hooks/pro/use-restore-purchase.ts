@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '@/api/errors';
 import { useDependencies } from '@/context/DependenciesProvider';
 import { useProEngine } from '@/context/ProProvider';
 import { describeServerError } from '@/hooks/account/describe-server-error';
 import { useDialog } from '@/hooks/use-dialog';
 import { usePendingState } from '@/hooks/use-pending-state';
 import { useToast } from '@/hooks/use-toast';
-import { getErrorCode } from '@/services/account/errors';
 import { submitPurchaseProof } from '@/services/account/purchase-proof';
 import type { PurchaseProof } from '@/types/billing';
 

@@ -7,7 +7,8 @@ import type { Session } from '@/types/account';
 import type { Database } from '@/types/database';
 import type { ServerContext } from '@/types/dependencies';
 
-import { SessionEndedError } from './errors';
+/** The user signed out, switched accounts or deleted all data while a request was under way. */
+export class SessionEndedError extends Error {}
 
 /** The context of work that belongs to one sign-in. */
 export interface SessionContext extends ServerContext {

@@ -1,5 +1,5 @@
+import { getErrorCode } from '@/api/errors';
 import { getSetting } from '@/db/settings';
-import { getErrorCode } from '@/services/account/errors';
 import { submitPurchaseProof } from '@/services/account/purchase-proof';
 import { getActiveSession } from '@/services/account/session';
 import { saveSetting } from '@/services/save-setting';

@@ -13,7 +13,7 @@ import { runTransaction } from '@/db/transaction';
 import { deleteRecordRows, deleteSettingRows } from '@/db/wipe';
 import { mergeIntoAccount, replaceWithAccount } from '@/services/account/account-binding';
 import { getAccountState } from '@/services/account/account-state';
-import { SessionEndedError } from '@/services/account/errors';
+import { SessionEndedError } from '@/services/account/session';
 import { verifyCode } from '@/services/account/sign-in';
 import { deleteAccount, signOut } from '@/services/account/sign-out';
 import { runSync } from '@/services/sync/run-sync';

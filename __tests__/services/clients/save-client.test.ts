@@ -24,7 +24,7 @@ beforeEach(async () => {
   client = addClient(context, { isVatExempt: true });
 });
 
-/** Changes the default template and lets its entries follow. */
+/** Changes the default template and reprices its entries. */
 function saveTemplate(changes: Partial<TemplateEdit>) {
   const template = getRecord(context.database, 'template', client.defaultTemplateId!)!;
   return saveClient(context, {

@@ -47,7 +47,7 @@ test('leaves no deleted text in the database file', async () => {
   expect(hasClientName()).toBe(false);
 });
 
-test('locks sent invoices again afterwards', async () => {
+test('deleteRecordRows enables the delete trigger again', async () => {
   const device = await createTestDependencies();
   runTransaction(device.database, () => deleteRecordRows(device.database));
   addProfile(device);
