@@ -19,7 +19,7 @@ interface SendRequest {
   previewedContent: InvoiceContent;
 }
 
-export type SendResult =
+type SendResult =
   | { status: 'sent'; invoiceId: string }
   /** Another device sent this concept, as `invoiceId`. */
   | { status: 'conceptAlreadySent'; invoiceId: string }
