@@ -6,7 +6,7 @@ import type { ScriptOptions } from '@/dev/browser/script-handle';
 
 import type { Scenario } from './scenario';
 import { createScenarioContext, waitUntilIdle } from './scenario-context';
-import type { Variant } from './variants';
+import type { Device } from './devices';
 
 const DEFAULT_NOW = '2027-03-12T09:41:00.000Z';
 const ACTION_TIMEOUT_MS = 15_000;
@@ -18,9 +18,9 @@ export interface RunSettings {
   outputDirectory: string;
 }
 
-async function openApp(page: Page, url: URL, scenario: Scenario, variant: Variant): Promise<void> {
+async function openApp(page: Page, url: URL, scenario: Scenario, device: Device): Promise<void> {
   const { now = DEFAULT_NOW, database, billingState, serverUrl, failsMigration } = scenario;
-  const { fontScale, insets } = variant;
+  const { fontScale, insets } = device;
   const options: ScriptOptions = {
     now,
     database,
@@ -52,12 +52,11 @@ async function openApp(page: Page, url: URL, scenario: Scenario, variant: Varian
 export async function runScenario(
   { browser, appUrl, outputDirectory }: RunSettings,
   scenario: Scenario,
-  variant: Variant,
+  device: Device,
 ): Promise<string[]> {
   const page = await browser.newPage({
-    viewport: variant.viewport,
-    colorScheme: variant.colorScheme,
-    deviceScaleFactor: variant.isTablet ? 1.5 : 2,
+    viewport: device.viewport,
+    deviceScaleFactor: device.isTablet ? 1.5 : 2,
     isMobile: true,
     hasTouch: true,
     locale: 'nl-NL',
@@ -76,15 +75,11 @@ export async function runScenario(
   try {
     // Metro's sockets stay unconnected, so that an edit cannot reload the page during a run.
     await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
-    await openApp(page, new URL(scenario.url ?? '/', appUrl), scenario, variant);
-    const context = createScenarioContext(page, variant, scenario.name, outputDirectory);
+    await openApp(page, new URL(scenario.url ?? '/', appUrl), scenario, device);
+    const context = createScenarioContext(page, device, scenario.name, outputDirectory);
     await (scenario.run ? scenario.run(context) : context.capture());
   } catch (error) {
-    const failurePath = path.join(
-      outputDirectory,
-      'failed',
-      `${variant.name}-${scenario.name}.png`,
-    );
+    const failurePath = path.join(outputDirectory, 'failed', `${device.name}-${scenario.name}.png`);
     errors.push(`${String(error)}\nThe screen at that moment: ${failurePath}`);
     await page.screenshot({ path: failurePath });
   } finally {

@@ -1,18 +1,19 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { launchChromium } from '@/dev/chromium';
 
 import { startCachingProxy } from './caching-proxy';
+import { type Device, DEVICES } from './devices';
 import { startMetro } from './metro';
 import { runScenario } from './run-scenario';
 import type { Scenario } from './scenario';
-import { type Variant, VARIANTS } from './variants';
 
 const USAGE =
   'Usage: npm run screenshots -- DIRECTORY [--only NAME_PREFIX,...] [--variant NAME,...] [--url METRO_URL]';
-const PARALLEL_PAGE_COUNT = 2;
+const PARALLEL_PAGE_COUNT = Math.min(availableParallelism(), 6);
 
 function exitWithError(error: unknown): never {
   console.error(error instanceof Error ? error.message : error);
@@ -26,10 +27,17 @@ function loadScenarios(namePrefixes: string[]): Scenario[] {
     .filter(({ name }) => namePrefixes.some((prefix) => name.startsWith(prefix)));
 }
 
-function getVariant(name: string): Variant {
-  const variant = VARIANTS.find((candidate) => candidate.name === name);
-  if (variant) return variant;
-  throw new Error(`--variant "${name}" is not one of ${VARIANTS.map((v) => v.name).join(', ')}.`);
+/** Returns the devices that have any of `variantNames`, with only those variants. */
+function selectDevices(variantNames: string[]): Device[] {
+  const knownNames = DEVICES.flatMap(({ variants }) => variants.map(({ name }) => name));
+  const unknownName = variantNames.find((name) => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new Error(`--variant "${unknownName}" is not one of ${knownNames.join(', ')}.`);
+  }
+  return DEVICES.map((device) => ({
+    ...device,
+    variants: device.variants.filter(({ name }) => variantNames.includes(name)),
+  })).filter(({ variants }) => variants.length > 0);
 }
 
 async function takeScreenshots(): Promise<void> {
@@ -40,11 +48,12 @@ async function takeScreenshots(): Promise<void> {
   const [outputDirectory] = positionals;
   if (!outputDirectory) throw new Error(USAGE);
 
-  const variants = values.variant?.split(',').map(getVariant) ?? VARIANTS;
+  const devices = values.variant ? selectDevices(values.variant.split(',')) : DEVICES;
   const jobs = loadScenarios((values.only ?? '').split(',')).flatMap((scenario) =>
-    variants
-      .filter((variant) => scenario.isMainScreen || !variant.isForMainScreensOnly)
-      .map((variant) => ({ scenario, variant })),
+    devices
+      .filter((device) => scenario.isMainScreen || !device.isForMainScreensOnly)
+      .filter((device) => device.isTablet || !scenario.isTabletOnly)
+      .map((device) => ({ scenario, device })),
   );
   if (jobs.length === 0) throw new Error('No scenario matches --only and --variant.');
 
@@ -54,10 +63,8 @@ async function takeScreenshots(): Promise<void> {
 
   async function runRemainingJobs(): Promise<void> {
     for (let job = jobs.shift(); job; job = jobs.shift()) {
-      const errors = await runScenario(settings, job.scenario, job.variant);
-      console.log(
-        `${errors.length > 0 ? 'FAIL' : 'ok  '} ${job.variant.name}/${job.scenario.name}`,
-      );
+      const errors = await runScenario(settings, job.scenario, job.device);
+      console.log(`${errors.length > 0 ? 'FAIL' : 'ok  '} ${job.device.name}/${job.scenario.name}`);
       new Set(errors).forEach((error) => console.log(error.slice(0, 800).replace(/^/gm, '     ')));
       if (errors.length > 0) failureCount += 1;
     }

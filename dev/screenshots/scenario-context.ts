@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 
 import { applyFontScale } from './large-text';
 import type { ScenarioContext } from './scenario';
-import type { Variant } from './variants';
+import type { Device } from './devices';
 
 const IDLE_MS = 250;
 const IDLE_TIMEOUT_MS = 3000;
@@ -34,7 +34,7 @@ export async function waitUntilIdle(page: Page): Promise<void> {
 
 export function createScenarioContext(
   page: Page,
-  variant: Variant,
+  device: Device,
   scenarioName: string,
   outputDirectory: string,
 ): ScenarioContext {
@@ -43,18 +43,22 @@ export function createScenarioContext(
 
   async function prepareLayout(): Promise<void> {
     await waitUntilIdle(page);
-    if (variant.fontScale === 1) return;
-    await page.evaluate(applyFontScale, variant.fontScale);
+    if (device.fontScale === 1) return;
+    await page.evaluate(applyFontScale, device.fontScale);
     await waitUntilIdle(page);
   }
 
   return {
     page,
-    variant,
+    device,
     async capture(suffix) {
       await prepareLayout();
       const fileName = suffix ? `${scenarioName}-${suffix}.png` : `${scenarioName}.png`;
-      await page.screenshot({ path: path.join(outputDirectory, variant.name, fileName) });
+      for (const { name, colorScheme } of device.variants) {
+        await page.emulateMedia({ colorScheme });
+        await page.getByTestId(`theme-${colorScheme}`).last().waitFor();
+        await page.screenshot({ path: path.join(outputDirectory, name, fileName) });
+      }
     },
     async navigate(route) {
       await page.evaluate((target) => window.notuurDev.navigate(target), route);

@@ -2,11 +2,11 @@ import type { Page } from 'playwright-core';
 
 import type { ScriptOptions } from '@/dev/browser/script-handle';
 
-import type { Variant } from './variants';
+import type { Device } from './devices';
 
 export interface ScenarioContext {
   page: Page;
-  variant: Variant;
+  device: Device;
   /** Writes `<scenario name>-<suffix>.png`, or `<scenario name>.png` without a suffix. */
   capture(suffix?: string): Promise<void>;
   navigate(path: string): Promise<void>;
@@ -27,6 +27,8 @@ export interface Scenario extends Omit<ScriptOptions, 'fontScale'> {
   url?: string;
   /** Adds the narrow and large-text variants. */
   isMainScreen?: boolean;
+  /** Skips the phone variants. */
+  isTabletOnly?: boolean;
   /** Matches console errors that the scenario provokes. Any other one fails the run. */
   expectedError?: RegExp;
   /** Defaults to one capture of the first screen. */

@@ -151,7 +151,6 @@ export const scenarios: Scenario[] = [
       await capture('stopped');
       await tap('Sluiten');
       await setNow(context, '2027-03-13T11:20:00Z');
-      await capture('past-24-hours');
       await tap('Timer stoppen');
       await capture('end-needed');
     },

@@ -88,7 +88,6 @@ export const scenarios: Scenario[] = [
     async run(context) {
       await context.capture('notice');
       await openConcept(context);
-      await context.capture();
       await context.tap('Concept verwijderen');
       await context.capture('delete');
     },
@@ -112,12 +111,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'invoice-editor-long-list',
     database: 'sample',
-    async run({ executeSql, navigate, capture, scrollToEnd }) {
+    async run({ executeSql, navigate, capture }) {
       await executeSql("update entries set status = 'open' where client_id is not null");
       await navigate('/invoice/new');
       await capture();
-      await scrollToEnd();
-      await capture('end');
     },
   },
   {

@@ -62,7 +62,6 @@ export const scenarios: Scenario[] = [
     name: 'invoices-payment',
     async run({ tap, capture }) {
       await tap(/Studio Noorderlicht.*Verstuurd/);
-      await capture('sent');
       await tap('Markeer betaald');
       await capture('date');
       await tap('Klaar');

@@ -35,8 +35,6 @@ export const scenarios: Scenario[] = [
       await capture();
       await fill(/^Typ VERWIJDER/, 'VERWIJDER');
       await capture('confirmed');
-      await tap('Alles verwijderen');
-      await capture('done');
     },
   },
 ];

@@ -101,6 +101,15 @@ export const scenarios: Scenario[] = [
       await page.evaluate(() => window.notuurDev.failNextCall('logoPicker.pickLogo'));
       await tap('Kies een logo');
       await capture('unreadable');
+      await page.evaluate(() =>
+        window.notuurDev.resolveNextCall('logoPicker.pickLogo', {
+          status: 'picked',
+          mimeType: 'image/png',
+          base64: 'A'.repeat(8_000_000),
+        }),
+      );
+      await tap('Kies een logo');
+      await capture('too-large');
       await prepareLogoPick(page);
       await tap('Kies een logo');
       await capture('chosen');

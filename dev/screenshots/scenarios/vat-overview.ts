@@ -59,6 +59,7 @@ export const scenarios: Scenario[] = [
       await executeSql(
         "update invoices set client_snapshot = json_set(client_snapshot, '$.kvk', '') where sequence < 3",
       );
+      await executeSql("update clients set kvk = ''");
       await tap('Zipbestand delen');
       await page.getByText('Toch delen').waitFor();
       await capture('omissions');
