@@ -20,6 +20,8 @@ test('sanitizeLine collapses white space', () => {
 
 test.each([
   ['Studio Noorderlicht B.V.', 'SN'],
+  ['Zorggroep De Linde', 'ZL'],
+  ['Van Dalen Advies', 'VD'],
   ['éclat', 'É'],
   ['Bakker & Zonen', 'BZ'],
   ["'t Hoekje", 'TH'],
