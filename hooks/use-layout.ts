@@ -1,9 +1,15 @@
 import { useWindowDimensions } from 'react-native';
 
-import { LARGE_FONT_SCALE, SHORT_WINDOW_HEIGHT, SPLIT_VIEW_MIN_WIDTH } from '@/theme/layout';
+import {
+  LARGE_FONT_SCALE,
+  NARROW_WINDOW_WIDTH,
+  SHORT_WINDOW_HEIGHT,
+  SPLIT_VIEW_MIN_WIDTH,
+} from '@/theme/layout';
 
 interface Layout {
   isWide: boolean;
+  isNarrow: boolean;
   /** A phone in landscape, or a split screen. */
   isShort: boolean;
   isLargeText: boolean;
@@ -12,6 +18,7 @@ interface Layout {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   return {
+    isNarrow: width < NARROW_WINDOW_WIDTH,
     isWide: width >= SPLIT_VIEW_MIN_WIDTH,
     isShort: height < SHORT_WINDOW_HEIGHT,
     isLargeText: fontScale >= LARGE_FONT_SCALE,

@@ -1,6 +1,8 @@
 export const GUTTER = 16;
 /** From this window width, a list and its detail stand side by side. */
 export const SPLIT_VIEW_MIN_WIDTH = 768;
+/** Below this window width, key amounts are smaller and rows leave out their initials. */
+export const NARROW_WINDOW_WIDTH = 360;
 /** Below this window height, a keyboard leaves no room for a fixed header and footer. */
 export const SHORT_WINDOW_HEIGHT = 480;
 export const LIST_PANE_WIDTH = 390;

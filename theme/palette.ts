@@ -8,6 +8,8 @@ const light = {
   surfaceRaised: '#FFFCF6',
   /** A pressed or selected row. */
   surfaceActive: '#F6EBD6',
+  /** The selected segment, on a track of `surfaceVariant`. It is lighter in both themes. */
+  thumb: '#FFFCF6',
   divider: '#E9DFCC',
   text: '#3B2616',
   textSecondary: '#7A5233',
@@ -39,6 +41,7 @@ const dark: Palette = {
   surfaceVariant: '#1B4C7B',
   surfaceRaised: '#1B4C7B',
   surfaceActive: '#154573',
+  thumb: '#356A9F',
   divider: '#1B4C7B',
   text: '#F3EDE2',
   textSecondary: '#B4C6D9',

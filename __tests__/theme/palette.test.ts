@@ -23,6 +23,8 @@ const TEXT_PAIRS: ColorToken[][] = [
   ]),
   ['placeholder', 'surface'],
   ['onPrimary', 'primary'],
+  ['text', 'thumb'],
+  ['onPrimary', 'text'],
   ['onAccent', 'accent'],
   ['onSummary', 'summary'],
   ['onSummarySecondary', 'summary'],

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { BarChart as ChartKitBarChart } from 'react-native-chart-kit/v2';
+import { Rect } from 'react-native-svg';
 
 import { useTheme } from '@/context/ThemeProvider';
 import { FONT_FAMILIES } from '@/theme/typography';
@@ -14,6 +15,9 @@ interface BarChartProps {
   /** Shortens a label for the axis, where it need not be unique. */
   formatLabel?: (label: string) => string;
 }
+
+const EMPTY_BAR_HEIGHT = 4;
+const MAX_BAR_WIDTH = 72;
 
 export function BarChart({
   bars,
@@ -43,6 +47,20 @@ export function BarChart({
             width={width}
             height={height}
             barRadius={bars.length > 6 ? 4 : 8}
+            renderBar={({ bar, fill, radius }) => {
+              const isEmpty = bar.value === 0;
+              const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
+              return (
+                <Rect
+                  x={bar.x + (bar.width - barWidth) / 2}
+                  y={isEmpty ? bar.baselineY - EMPTY_BAR_HEIGHT : bar.y}
+                  width={barWidth}
+                  height={isEmpty ? EMPTY_BAR_HEIGHT : bar.height}
+                  rx={isEmpty ? EMPTY_BAR_HEIGHT / 2 : radius}
+                  fill={isEmpty ? colors.surfaceVariant : fill}
+                />
+              );
+            }}
             barWidthRatio={0.9}
             labelStrategy="show"
             formatXLabel={(label) => formatLabel(String(label))}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { usePressGuard } from '@/hooks/use-press-guard';
 import { mergeClasses } from '@/theme/merge-classes';
 
@@ -15,6 +16,7 @@ interface ButtonProps {
   onPress: () => unknown;
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
+  /** Left out with large text, where the label needs the width. */
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -35,6 +37,7 @@ export function Button({
   className,
 }: ButtonProps): ReactNode {
   const handlePress = usePressGuard(onPress);
+  const { isLargeText } = useLayout();
   const { fillClass, tone } = BUTTON_VARIANTS[variant];
 
   return (
@@ -46,13 +49,17 @@ export function Button({
       onPress={handlePress}
       className={mergeClasses(
         'max-w-full flex-row items-center justify-center gap-2 rounded-[14px] py-2 active:opacity-70',
-        size === 'small' ? 'min-h-11 px-4' : 'min-h-[52px] px-5',
+        size === 'small' ? 'min-h-11 px-4' : 'min-h-[52px] px-4',
         fillClass,
         isDisabled && 'opacity-50',
         className,
       )}
     >
-      {isBusy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={20} tone={tone} />}
+      {isBusy ? (
+        <Spinner tone={tone} />
+      ) : (
+        icon && !isLargeText && <Icon name={icon} size={20} tone={tone} />
+      )}
       <Text variant="bodyStrong" tone={tone} className="shrink text-center">
         {label}
       </Text>

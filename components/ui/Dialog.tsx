@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { DialogQuestion } from '@/context/dialog-context';
+import { useLayout } from '@/hooks/use-layout';
 
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -14,16 +15,18 @@ interface DialogProps {
   onAnswer: (optionIndex: number | null) => void;
 }
 
-const DIALOG_WIDTH = 360;
+const DIALOG_WIDTH = 340;
+const WIDE_DIALOG_WIDTH = 400;
 
 export function Dialog({ question, onAnswer }: DialogProps): ReactNode {
   const { t } = useTranslation();
+  const { isWide, isLargeText } = useLayout();
   const { title, message, options, cancelLabel = t('common.cancel') } = question;
 
   return (
     <Overlay
       position="center"
-      maxWidth={DIALOG_WIDTH}
+      maxWidth={isWide || isLargeText ? WIDE_DIALOG_WIDTH : DIALOG_WIDTH}
       accessibilityLabel={title}
       onClose={() => onAnswer(null)}
     >

@@ -22,7 +22,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactNode {
   return (
-    <View className="w-full max-w-sm grow items-center justify-center gap-5 self-center px-4 py-8">
+    <View className="w-full max-w-md grow items-center justify-center gap-5 self-center px-4 py-8">
       <Illustration icon={icon} accentIcon={accentIcon} />
       <View className="w-full gap-2 pt-1">
         <Text role="heading" variant="heading" className="text-center">
@@ -32,7 +32,7 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {action && <Button {...action} className="px-6" />}
+      {action && <Button {...action} className="min-w-40 px-6" />}
       {children}
     </View>
   );

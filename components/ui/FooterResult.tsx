@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
+
 import { joinLabels } from './join-labels';
 import { Text } from './Text';
 
@@ -14,6 +16,8 @@ interface FooterResultProps {
 const MAX_FONT_SCALE = 1.3;
 
 export function FooterResult({ label, caption, amount }: FooterResultProps): ReactNode {
+  const { isNarrow, isLargeText } = useLayout();
+
   return (
     <View
       accessible
@@ -30,7 +34,15 @@ export function FooterResult({ label, caption, amount }: FooterResultProps): Rea
           </Text>
         )}
       </View>
-      {!!amount && <Text variant="amount">{amount}</Text>}
+      {!!amount && (
+        <Text
+          variant={isNarrow || isLargeText ? 'heading' : 'amount'}
+          isTabular
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {amount}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getInitials } from '@/domain/text';
+import { useLayout } from '@/hooks/use-layout';
 
 import { TextTile } from './TextTile';
 
@@ -8,6 +9,8 @@ interface InitialsTileProps {
   name: string;
 }
 
+/** Left out in a narrow window, where the name beside it needs the width. */
 export function InitialsTile({ name }: InitialsTileProps): ReactNode {
-  return <TextTile text={getInitials(name)} />;
+  const { isNarrow } = useLayout();
+  return isNarrow ? null : <TextTile text={getInitials(name)} />;
 }

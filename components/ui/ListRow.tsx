@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { usePressGuard } from '@/hooks/use-press-guard';
 import { mergeClasses } from '@/theme/merge-classes';
 
@@ -36,12 +37,13 @@ export function ListRow({
   ...texts
 }: ListRowProps): ReactNode {
   const handlePress = usePressGuard(onPress);
+  const { isLargeText } = useLayout();
   const label =
     accessibilityLabel ??
     joinLabels(texts.title, texts.subtitle, texts.amount, texts.amountCaption, badge?.label);
   const content = (
     <>
-      {leading}
+      {leading && isLargeText ? <View className="self-start">{leading}</View> : leading}
       <RowContent {...texts} badge={badge && <Badge {...badge} />} />
       {hasChevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
     </>

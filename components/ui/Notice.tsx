@@ -53,7 +53,7 @@ export function Notice({
             role="button"
             aria-label={action.label}
             onPress={handleActionPress}
-            className="-mb-3 min-h-11 flex-row items-center gap-1 self-start active:opacity-70"
+            className="-mb-3 min-h-11 flex-row items-center gap-1 self-start py-3 active:opacity-70"
           >
             <Text variant="label" tone={tone} className="shrink">
               {action.label}

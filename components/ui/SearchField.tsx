@@ -8,11 +8,12 @@ import { NO_OUTLINE } from '@/theme/layout';
 import { Icon } from './Icon';
 
 interface SearchFieldProps {
+  placeholder?: string;
   onChangeText: (text: string) => void;
 }
 
 /** Uncontrolled, because its owner's state would reach it a render late in a Portal. */
-export function SearchField({ onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
 
@@ -21,7 +22,7 @@ export function SearchField({ onChangeText }: SearchFieldProps): ReactNode {
       <Icon name="search" size={18} tone="secondary" />
       <TextInput
         aria-label={t('common.search')}
-        placeholder={t('common.search')}
+        placeholder={placeholder ?? t('common.search')}
         placeholderTextColor={colors.textSecondary}
         onChangeText={onChangeText}
         returnKeyType="search"

@@ -61,7 +61,7 @@ export function Sheet({
             {!!header && <View className="px-4 pb-3">{header}</View>}
           </>
         }
-        footer={!!footer && <View className="gap-3 px-4 pb-4">{footer}</View>}
+        footer={!!footer && <View className="gap-3 px-4 pb-4 pt-3">{footer}</View>}
       >
         {children}
       </SheetBody>

@@ -27,7 +27,7 @@ export function SheetBody({ header, footer, children }: SheetBodyProps): ReactNo
       >
         <View ref={contentRef}>
           {isShort && header}
-          <View className="gap-3 px-4 pb-4">{children}</View>
+          <View className={`gap-3 px-4 ${footer ? 'pb-1' : 'pb-4'}`}>{children}</View>
           {isShort && footer}
         </View>
       </ScrollView>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
+
 import { joinLabels } from './join-labels';
 import { Text } from './Text';
 
@@ -20,6 +22,8 @@ export function SummaryCard({
   action,
   children,
 }: SummaryCardProps): ReactNode {
+  const { isNarrow } = useLayout();
+
   return (
     <View className="gap-3 rounded-3xl bg-summary px-[18px] py-4">
       <View className="flex-row flex-wrap items-center justify-between gap-3">
@@ -27,7 +31,7 @@ export function SummaryCard({
           <Text variant="caption" tone="onSummarySecondary">
             {label}
           </Text>
-          <Text variant="amount" tone="onSummary">
+          <Text variant={isNarrow ? 'heading' : 'amount'} isTabular tone="onSummary">
             {amount}
           </Text>
           {!!caption && (

@@ -34,28 +34,36 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const horizontalPosition = isWide
     ? { width: LIST_PANE_WIDTH - 2 * TAB_BAR_MARGIN }
     : { right: TAB_BAR_MARGIN };
+  const bottom = Math.max(insets.bottom, TAB_BAR_MARGIN);
 
   return (
-    <View
-      role="tablist"
-      className="absolute flex-row rounded-3xl bg-surface-raised"
-      style={{
-        ...SHADOWS.floating,
-        ...horizontalPosition,
-        left: TAB_BAR_MARGIN,
-        bottom: Math.max(insets.bottom, TAB_BAR_MARGIN),
-        height: TAB_BAR_HEIGHT,
-      }}
-    >
-      {TAB_NAMES.map((tab) => (
-        <TabBarItem
-          key={tab}
-          label={t(`common.tabs.${tab}`)}
-          icon={tab === activeTab ? ICONS[tab] : `${ICONS[tab]}-outline`}
-          isSelected={tab === activeTab}
-          onPress={() => handlePress(tab)}
-        />
-      ))}
-    </View>
+    <>
+      {/* Hides the rows that scroll through the safe area beneath the bar. */}
+      <View
+        className="absolute bottom-0 left-0 bg-background"
+        style={{ width: isWide ? LIST_PANE_WIDTH : '100%', height: bottom + TAB_BAR_HEIGHT / 2 }}
+      />
+      <View
+        role="tablist"
+        className="absolute flex-row rounded-3xl bg-surface-raised"
+        style={{
+          ...SHADOWS.floating,
+          ...horizontalPosition,
+          left: TAB_BAR_MARGIN,
+          bottom,
+          height: TAB_BAR_HEIGHT,
+        }}
+      >
+        {TAB_NAMES.map((tab) => (
+          <TabBarItem
+            key={tab}
+            label={t(`common.tabs.${tab}`)}
+            icon={tab === activeTab ? ICONS[tab] : `${ICONS[tab]}-outline`}
+            isSelected={tab === activeTab}
+            onPress={() => handlePress(tab)}
+          />
+        ))}
+      </View>
+    </>
   );
 }

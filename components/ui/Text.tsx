@@ -63,9 +63,10 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
 };
 
-/** Within a sentence, a line must not end between the euro sign and its amount. */
-function bindEuroSigns(children: ReactNode): ReactNode {
-  return typeof children === 'string' ? children.replace(/( −?€) /g, '$1\u00A0') : children;
+/** Within a sentence, a line must not end between a number and its euro sign or unit. */
+function bindUnits(children: ReactNode): ReactNode {
+  if (typeof children !== 'string') return children;
+  return children.replace(/( −?€) /g, '$1\u00A0').replace(/( [\d.,]+) (uur|MB)\b/g, '$1\u00A0$2');
 }
 
 export function Text({
@@ -81,15 +82,21 @@ export function Text({
   // Android applies `maxFontSizeMultiplier` to the font size but not to a set line height.
   const isLineHeightTooLarge =
     Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
+  // Tabular figures also widen hyphens, which pulls a date or an invoice number apart.
+  const hasTabularFigures = isTabular && !(typeof children === 'string' && children.includes('-'));
 
   return (
     <NativeText
       className={mergeClasses(getTextClasses({ variant, tone }), className)}
-      style={[isTabular && TABULAR_FIGURES, isLineHeightTooLarge && FONT_LINE_HEIGHT, style]}
+      style={[
+        hasTabularFigures && TABULAR_FIGURES,
+        isLineHeightTooLarge && FONT_LINE_HEIGHT,
+        style,
+      ]}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
     >
-      {bindEuroSigns(children)}
+      {bindUnits(children)}
     </NativeText>
   );
 }

@@ -62,7 +62,11 @@ export function TextField({
           {label}
         </Text>
         <View className="flex-row items-center gap-1.5">
-          {!!prefix && <Text tone="secondary">{prefix}</Text>}
+          {!!prefix && (
+            <Text variant={isLarge ? 'amount' : 'body'} tone="secondary">
+              {prefix}
+            </Text>
+          )}
           <TextInput
             ref={inputRef}
             aria-label={label}

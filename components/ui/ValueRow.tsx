@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { usePressGuard } from '@/hooks/use-press-guard';
 
 import { FieldError } from './FieldError';
@@ -22,9 +23,14 @@ const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-2 px-3.5 py-3';
 
 export function ValueRow({ label, value, placeholder, error, onPress }: ValueRowProps): ReactNode {
   const handlePress = usePressGuard(onPress);
+  const { isLargeText } = useLayout();
   const accessibilityLabel = joinLabels(label, value || placeholder);
   const texts = (
-    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-4">
+    <View
+      className={
+        isLargeText ? 'flex-1' : 'flex-1 flex-row flex-wrap items-center justify-between gap-x-4'
+      }
+    >
       <Text tone="secondary" className="shrink">
         {label}
       </Text>
