@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { normalizeForSearch } from '@/domain/text';
 import type { ClientOverview } from '@/hooks/clients/use-client-queries';
 import { useSplitView } from '@/hooks/use-split-view';
@@ -86,22 +86,19 @@ export function ClientList({ overviews }: ClientListProps): ReactNode {
         <View className="gap-3">
           <ClientSummary overviews={overviews} />
           {hasSearch && (
-            <TextField
-              label={t('common.search')}
+            <SearchField
               placeholder={t('clients.list.searchPlaceholder')}
-              value={query}
               onChangeText={setQuery}
-              returnKeyType="search"
-              clearButtonMode="while-editing"
-              autoCorrect={false}
             />
           )}
         </View>
       }
       ListEmptyComponent={
-        <Text tone="secondary" className="px-4 py-8 text-center">
-          {t('common.noResults')}
-        </Text>
+        <EmptyState
+          icon="search-outline"
+          title={t('clients.list.noResultsTitle')}
+          message={t('clients.list.noResultsMessage')}
+        />
       }
     />
   );

@@ -19,12 +19,13 @@ export function InvoiceLineRow({ line, invoice }: InvoiceLineRowProps): ReactNod
     quantity: formatQuantityWithUnit(line.quantityHundredths, line.unit),
     price: formatEuro(line.priceCents),
   });
-  const texts = [line.description, formatDateRange(line.date, line.endDate), rate];
+  const dates = formatDateRange(line.date, line.endDate);
+  const details = line.date === line.endDate ? [`${dates} · ${rate}`] : [dates, rate];
 
   return (
     <ListRow
       title={line.title}
-      subtitle={texts.filter(Boolean).join('\n')}
+      subtitle={[...details, line.description].filter(Boolean).join('\n')}
       amount={formatEuro(line.lineExclCents)}
       amountCaption={getVatRateLabel(line.vatRate, invoice)}
       maxLines={0}

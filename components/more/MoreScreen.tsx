@@ -34,6 +34,7 @@ export function MoreScreen(): ReactNode {
         value={theme}
         onChange={setTheme}
       />
+      <SectionHeader title={t('settings.dataTitle')} />
       <RowGroup>
         <MoreRow
           name="privacy"
@@ -41,8 +42,6 @@ export function MoreScreen(): ReactNode {
           title={t('settings.privacy.title')}
           subtitle={t('settings.privacy.subtitle')}
         />
-      </RowGroup>
-      <RowGroup>
         <ActionRow
           tone="danger"
           icon="trash-outline"

@@ -8,6 +8,7 @@ import { joinLabels } from '@/components/ui/join-labels';
 import { Text } from '@/components/ui/Text';
 import { formatEuro } from '@/domain/money';
 import type { VatOverview } from '@/domain/vat-overview';
+import { useLayout } from '@/hooks/use-layout';
 
 interface RevenueCardProps {
   overview: VatOverview;
@@ -15,6 +16,8 @@ interface RevenueCardProps {
 
 export function RevenueCard({ overview: { quarters, total } }: RevenueCardProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow, isLargeText } = useLayout();
+  const isStacked = isNarrow || isLargeText;
   const revenue = formatEuro(total.totalExclCents);
   const vat = formatEuro(total.totalVatCents);
   const bars = quarters.map(({ quarter, totalExclCents }) => ({
@@ -36,7 +39,11 @@ export function RevenueCard({ overview: { quarters, total } }: RevenueCardProps)
           </Text>
           <Text variant="amount">{revenue}</Text>
         </View>
-        <View accessible aria-label={joinLabels(t('vatOverview.vat'), vat)} className="pb-1">
+        <View
+          accessible
+          aria-label={joinLabels(t('vatOverview.vat'), vat)}
+          className={isStacked ? 'w-full' : 'ml-auto items-end pb-1'}
+        >
           <Text variant="caption" tone="secondary">
             {t('vatOverview.vat')}
           </Text>

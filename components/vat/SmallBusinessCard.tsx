@@ -33,7 +33,7 @@ export function SmallBusinessCard({ year, revenueCents }: SmallBusinessCardProps
         tone={isExceeded ? 'danger' : 'primary'}
         accessibilityLabel={t('vatOverview.smallBusiness.title')}
       />
-      <Text variant="captionStrong" tone={isExceeded ? 'danger' : 'text'}>
+      <Text variant="caption" tone={isExceeded ? 'danger' : 'text'}>
         {t(`vatOverview.smallBusiness.${isExceeded ? 'exceeded' : 'remaining'}`, { amount, year })}
       </Text>
       <Text variant="caption" tone="secondary">

@@ -5,7 +5,7 @@ export const clients = {
   list: {
     emptyTitle: 'Nog geen klanten',
     emptyMessage: 'Voeg je eerste klant toe. Een naam en een tarief zijn genoeg om te beginnen.',
-    summaryLabel: 'Nog te factureren',
+    summaryLabel: 'Open uren',
     summaryCaption_one: 'bij 1 klant · excl. btw',
     summaryCaption_other: 'bij {{count}} klanten · excl. btw',
     summaryEmptyCaption: 'Er staan geen uren open',
@@ -15,6 +15,8 @@ export const clients = {
     clientCount_other: '{{count}} klanten',
     open: 'Open',
     searchPlaceholder: 'Naam, contactpersoon of plaats',
+    noResultsTitle: 'Geen klant gevonden',
+    noResultsMessage: 'Zoek op een deel van de naam, de contactpersoon of de plaats.',
     noTemplate: 'Nog geen sjabloon',
     placeholderTitle: 'Kies een klant',
     placeholderMessage: 'Hier zie je de gegevens en de tarieven van je klant.',

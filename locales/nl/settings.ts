@@ -21,6 +21,7 @@ export const settings = {
   },
   pro: { title: 'Notuur Pro', subtitle: 'Logo en synchronisatie', active: 'Actief' },
   theme: { title: 'Thema', system: 'Systeem', light: 'Licht', dark: 'Donker' },
+  dataTitle: 'Je gegevens',
   version: 'Notuur, versie {{version}}',
   privacy: {
     title: 'Privacy',
