@@ -4,7 +4,7 @@ import {
   buildSampleInvoice,
   toOverviewInvoice,
   type SampleInvoiceFields,
-} from '@/dev/samples/builders';
+} from '@/dev/sample-documents/builders';
 import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 

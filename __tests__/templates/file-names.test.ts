@@ -1,4 +1,4 @@
-import { buildSampleCreditNote, buildSampleInvoice } from '@/dev/samples/builders';
+import { buildSampleCreditNote, buildSampleInvoice } from '@/dev/sample-documents/builders';
 import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 import {

@@ -1,4 +1,4 @@
-import { buildSampleInvoice } from '@/dev/samples/builders';
+import { buildSampleInvoice } from '@/dev/sample-documents/builders';
 import { inlineAssets } from '@/templates/inline-assets';
 import { renderInvoiceHtml } from '@/templates/invoice-html';
 

@@ -3,7 +3,7 @@ import {
   buildSampleCreditNote,
   buildSampleInvoice,
   type SampleInvoiceFields,
-} from '@/dev/samples/builders';
+} from '@/dev/sample-documents/builders';
 import { renderInvoiceHtml } from '@/templates/invoice-html';
 
 import { getText } from './support';

@@ -1,5 +1,9 @@
 import { AMERICAN_CLIENT, BELGIAN_CLIENT } from '@/dev/sample-data/records';
-import { buildSampleCreditNote, buildSampleInvoice, type SampleInvoiceFields } from '@/dev/samples/builders';
+import {
+  buildSampleCreditNote,
+  buildSampleInvoice,
+  type SampleInvoiceFields,
+} from '@/dev/sample-documents/builders';
 import { renderInvoiceUbl } from '@/templates/invoice-ubl';
 import { findMissingUblFields, getUblFieldLabel } from '@/templates/ubl/missing-fields';
 

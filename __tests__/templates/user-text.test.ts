@@ -1,5 +1,5 @@
 import { BELGIAN_CLIENT } from '@/dev/sample-data/records';
-import { buildSampleInvoice, toOverviewInvoice } from '@/dev/samples/builders';
+import { buildSampleInvoice, toOverviewInvoice } from '@/dev/sample-documents/builders';
 import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 import { inlineAssets } from '@/templates/inline-assets';

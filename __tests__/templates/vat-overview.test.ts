@@ -1,5 +1,9 @@
 import { BELGIAN_CLIENT } from '@/dev/sample-data/records';
-import { buildSampleInvoice, SAMPLE_PROFILE, toOverviewInvoice } from '@/dev/samples/builders';
+import {
+  buildSampleInvoice,
+  SAMPLE_PROFILE,
+  toOverviewInvoice,
+} from '@/dev/sample-documents/builders';
 import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 import { renderVatOverviewHtml } from '@/templates/vat-overview-html';

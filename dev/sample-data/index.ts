@@ -10,7 +10,7 @@ import { addClient, addConcept, addEntry, addInvoice, addProfile, addTemplate } 
 import { BELGIAN_CLIENT } from './records';
 
 /** Fixed, so that a script can open a sample client by its route. */
-export const SAMPLE_CLIENT_IDS = {
+const SAMPLE_CLIENT_IDS = {
   studio: '5a000000-0000-4000-8000-000000000001',
   careGroup: '5a000000-0000-4000-8000-000000000002',
   belgian: '5a000000-0000-4000-8000-000000000003',

@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import type { Page } from 'playwright-core';
 
 import { launchChromium } from '@/dev/chromium';
+import { readDocumentFonts } from '@/dev/node-fonts';
 import { getPeriod } from '@/domain/dates';
 import { calculateVatOverview } from '@/domain/vat-overview';
 import { inlineAssets, type DocumentAssets } from '@/templates/inline-assets';
@@ -21,13 +23,6 @@ const LOGO_SVG = `
     <circle cx="500" cy="100" r="100" fill="#e9c46a"/>
     <path d="M20 40l70 130 70-130 70 130 70-130 70 130 130-100" stroke="#0d3b66"/>
   </svg>`;
-
-function readFont(style: string): string {
-  return readFileSync(
-    require.resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
-    'base64',
-  );
-}
 
 async function drawLogo(page: Page): Promise<Logo> {
   await page.setContent(LOGO_SVG);
@@ -49,7 +44,7 @@ async function writeSamples(page: Page, outputDirectory: string): Promise<void> 
   }
 
   const logo = await drawLogo(page);
-  const fonts = { regular: readFont('400Regular'), semibold: readFont('600SemiBold') };
+  const fonts = readDocumentFonts();
   const invoices = buildSampleInvoices(logo.hash);
   for (const [name, invoice] of Object.entries(invoices)) {
     writeSample(`${name}.pdf`, await printPdf(page, renderInvoiceHtml(invoice), { fonts, logo }));
