@@ -53,7 +53,7 @@ export function runTransaction<T>(database: Database, write: () => Synchronous<T
 
 /**
  * Runs a long write atomically without blocking the UI. It awaits `pause` with each value that
- * `steps` yields, and rolls back if either throws. Only the steps can join the transaction: any
+ * `steps` yields, and rolls back if either throws. Only the steps can join the transaction: every
  * other write gets a `DatabaseBusyError`.
  */
 export async function runStepwiseTransaction<T>(

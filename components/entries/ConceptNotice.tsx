@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,13 @@ interface ConceptNoticeProps {
 
 export function ConceptNotice({ conceptId, isLeaving }: ConceptNoticeProps): ReactNode {
   const { t } = useTranslation();
+  const { from } = useLocalSearchParams<{ from?: string }>();
+
+  function handleOpenConcept(): void {
+    // The concept's editor is then right beneath, and a second one could overwrite its changes.
+    if (from === 'invoice') router.back();
+    else router.push(`/concept/${conceptId}`);
+  }
 
   return (
     <Notice
@@ -19,7 +26,7 @@ export function ConceptNotice({ conceptId, isLeaving }: ConceptNoticeProps): Rea
       message={t(isLeaving ? 'entries.editor.leavesConcept' : 'entries.editor.inConcept')}
       action={{
         label: t('entries.editor.openConcept'),
-        onPress: () => router.push(`/concept/${conceptId}`),
+        onPress: handleOpenConcept,
       }}
     />
   );

@@ -28,7 +28,7 @@ interface SelectableEntryListProps {
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 function openEntry(entry: BillableEntry): void {
-  router.push(`/entry/${entry.id}`);
+  router.push(`/entry/${entry.id}?from=invoice`);
 }
 
 export function SelectableEntryList(props: SelectableEntryListProps): ReactNode {

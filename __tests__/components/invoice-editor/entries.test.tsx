@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createBusiness } from '@/__tests__/support/business';
 import { createTestDependencies } from '@/__tests__/support/dependencies';
-import { addClient, addEntry, addProfile, buildEntry } from '@/__tests__/support/factories';
+import {
+  addClient,
+  addConcept,
+  addEntry,
+  addProfile,
+  buildEntry,
+} from '@/__tests__/support/factories';
 import { getTotalLabel } from '@/__tests__/support/invoice-editor';
 import { renderApp } from '@/__tests__/support/render-app';
 import { pressButton, pressRadio, pressRole } from '@/__tests__/support/user-events';
@@ -139,4 +145,17 @@ test('an entry without a VAT button has an edit button', async () => {
   await pressButton('Bewerk Consultancy, 02-03-2026');
 
   expect(screen).toHavePathname(`/entry/${entries[0]?.id}`);
+});
+
+test('an entry opened from its concept returns to that editor, with its changes', async () => {
+  const { dependencies, client } = await createBusiness({ profile: { vatStatus: 'exempt' } });
+  addEntry(dependencies, client, { date: '2026-03-02' });
+  addEntry(dependencies, client, { date: '2026-03-03' });
+  await renderApp({ dependencies, url: `/concept/${addConcept(dependencies, client).id}` });
+  await pressRole('checkbox', /03-03-2026/);
+  await pressButton('Bewerk Consultancy, 02-03-2026');
+
+  await pressButton('Concept openen');
+
+  expect(screen.getByRole('checkbox', { name: /03-03-2026/ })).not.toBeChecked();
 });
