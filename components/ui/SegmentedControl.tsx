@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useTheme } from '@/context/ThemeProvider';
 import { useLayout } from '@/hooks/use-layout';
 import { useSpringValue } from '@/hooks/use-spring-value';
 
@@ -24,7 +23,6 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors } = useTheme();
   const { isLargeText } = useLayout();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const segmentPercentage = 100 / options.length;
@@ -59,10 +57,7 @@ export function SegmentedControl<Value extends string | number>({
     >
       {selectedIndex >= 0 && (
         <Animated.View style={[styles.thumb, thumbStyle]}>
-          <View
-            className="m-[3px] flex-1 rounded-[11px]"
-            style={{ backgroundColor: colors.thumb }}
-          />
+          <View className="m-[3px] flex-1 rounded-[11px] bg-thumb" />
         </Animated.View>
       )}
       {options.map((option) => (

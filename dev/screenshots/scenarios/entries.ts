@@ -56,6 +56,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { tap, fill, capture } = context;
       await fill('Omschrijving', 'Afdeling Berkenhof');
+      await context.page.getByLabel('Omschrijving').blur();
       await capture('range');
       await tap(/^Pauze/);
       await capture('break');
