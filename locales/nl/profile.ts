@@ -27,7 +27,7 @@ export const profile = {
     },
   },
   missing: {
-    title: 'Nog nodig om een factuur te versturen',
+    title: 'Nog nodig voor je factuur',
     fieldError: 'Nodig voor je factuur.',
     complete: 'Alles voor je factuur is ingevuld.',
     names: {
