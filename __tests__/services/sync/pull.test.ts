@@ -80,6 +80,19 @@ test('keeps neither the records nor the cursor of a page that fails halfway', as
   expect(getSetting(device.database, 'syncCursor')).toBe('cursor');
 });
 
+test('keeps a page and its cursor when the request for the next page fails', async () => {
+  const { device, server, entry } = await createSyncedDevice();
+  const record = { ...entry, description: 'Tablet', updatedAt: LATER };
+  const firstPage = { records: [{ type: 'entry', record }], cursor: 'next', hasMore: true };
+  server.handlers['GET /sync/pull'] = ({ params }) =>
+    params.since === 'next' ? buildErrorResponse(503, 'error') : buildPullResponse(firstPage);
+
+  await expect(runSync(device)).rejects.toThrow();
+
+  expect(getRecord(device.database, 'entry', entry.id)).toEqual(record);
+  expect(getSetting(device.database, 'syncCursor')).toBe('next');
+});
+
 test('ignores a record type of a newer app', async () => {
   const { device, server } = await createSyncedDevice();
   const records = [{ type: 'expense', record: { id: 'x' } }];
