@@ -24,6 +24,9 @@ import { conceptSchema, invoiceSchema } from './invoice-records';
 import * as field from './record-fields';
 
 const MAX_LOGO_BASE64_LENGTH = Math.ceil(MAX_LOGO_BYTES / 3) * 4;
+// It finds a foreign character or misplaced padding. A pattern that matches the whole text
+// overflows the regex engine's stack on a logo of several megabytes.
+const BASE64_FAULT_PATTERN = /[^A-Za-z0-9+/=]|^=|=[^=]|===/;
 
 const profileSchema = field.syncedRecord.extend({
   id: z.literal(PROFILE_ID),
@@ -92,6 +95,7 @@ export const logoSchema: z.ZodType<Logo> = z.object({
   mimeType: z.enum(['image/png', 'image/jpeg']),
   base64: z
     .string()
+    .min(1)
     .max(MAX_LOGO_BASE64_LENGTH)
-    .regex(/^[A-Za-z0-9+/]+={0,2}$/),
+    .refine((base64) => !BASE64_FAULT_PATTERN.test(base64)),
 });

@@ -178,4 +178,8 @@ describe('logoSchema', () => {
   test('refuses text that is not base64', () => {
     expect(logoSchema.safeParse({ ...logo, base64: '"><p>' }).success).toBe(false);
   });
+
+  test.each(['', '=AAA', 'AA=A', 'A==='])('refuses empty or wrongly padded %j', (base64) => {
+    expect(logoSchema.safeParse({ ...logo, base64 }).success).toBe(false);
+  });
 });
